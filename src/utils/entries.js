@@ -1,0 +1,27 @@
+import {MINUTE_MS} from './time';
+
+// An entry is a visit (it has `kind`) or a weight (it has `grams`).
+
+export const MAX_FUTURE_MS = 5 * MINUTE_MS;
+
+export const isWeight = entry => entry.grams !== undefined;
+
+export const isVisit = entry => entry.kind !== undefined;
+
+export const isPee = entry => entry.kind === 'pee' || entry.kind === 'both';
+
+export const isPoop = entry => entry.kind === 'poop' || entry.kind === 'both';
+
+export const isPeeOrPoop = entry => isPee(entry) || isPoop(entry);
+
+export const isAttempt = entry => entry.kind === 'attempt';
+
+export const isBloodColor = color => color === 'red' || color === 'black';
+
+export const hasCondition = (visit, condition) =>
+  visit.conditions.includes(condition);
+
+export const hasBloodSign = visit =>
+  isBloodColor(visit.color) || hasCondition(visit, 'blood');
+
+export const isInFuture = (at, now) => at > now + MAX_FUTURE_MS;
