@@ -16,7 +16,7 @@ const FREE_ENTITLEMENT = {
   purchaseToken: null,
 };
 
-export const createFakeBilling = clock => {
+export const createFakeBilling = (clock, {onChange} = {}) => {
   const {subscribe, emit} = createEmitter();
   let entitlement = FREE_ENTITLEMENT;
   let outcome = 'success';
@@ -49,6 +49,7 @@ export const createFakeBilling = clock => {
         fields.tier === 'free'
           ? FREE_ENTITLEMENT
           : buildPaidEntitlement(fields);
+      onChange?.(entitlement);
       emit();
     },
     /** `value` is 'success', 'cancel', 'pending' or 'error'. */
@@ -69,6 +70,7 @@ export const createFakeBilling = clock => {
         return {status: outcome === 'cancel' ? 'cancelled' : 'pending'};
       }
       entitlement = buildPaidEntitlement({plan});
+      onChange?.(entitlement);
       return {status: 'purchased', entitlement};
     },
     openManagement: async () => {
