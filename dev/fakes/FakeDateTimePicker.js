@@ -2,7 +2,7 @@ import moment from 'moment';
 import {useState} from 'react';
 import {Pressable, StyleSheet, Text, TextInput, View} from 'react-native';
 import {theme} from '../../src/styles/theme.js';
-import {MINUTE_MS} from '../../src/utils/time.js';
+import {DAY_MS, MINUTE_MS} from '../../src/utils/time.js';
 
 const FIELDS = {
   date: {label: 'Date', format: 'YYYY-MM-DD'},
@@ -24,6 +24,8 @@ export const FakeDateTimePicker = ({
   const offsetMs = utcOffsetMinutes * MINUTE_MS;
   const [text, setText] = useState(moment.utc(at + offsetMs).format(format));
   const wallClock = moment.utc(text.trim(), format, true);
+  // A phone's date picker keeps the time of day.
+  const timeOfDayMs = mode === 'date' ? (at + offsetMs) % DAY_MS : 0;
 
   return (
     <View style={styles.picker}>
@@ -46,7 +48,9 @@ export const FakeDateTimePicker = ({
         <Pressable
           role="button"
           disabled={!wallClock.isValid()}
-          onPress={() => onConfirm(wallClock.valueOf() - offsetMs)}
+          onPress={() =>
+            onConfirm(wallClock.valueOf() + timeOfDayMs - offsetMs)
+          }
           style={styles.button}>
           <Text style={styles.buttonLabel}>{confirmLabel}</Text>
         </Pressable>

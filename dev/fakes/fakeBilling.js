@@ -27,7 +27,7 @@ export const createFakeBilling = (clock, {onChange} = {}) => {
     renewsAt: clock.getNow() + PERIOD_DAYS[plan] * DAY_MS,
     autoRenew: true,
     platform: 'ios',
-    purchaseToken: `dev-${Math.random().toString(36).slice(2)}`,
+    purchaseToken: `dev-${plan}-${Math.random().toString(36).slice(2)}`,
     ...fields,
   });
 

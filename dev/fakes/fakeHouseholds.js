@@ -114,8 +114,12 @@ export const createFakeHouseholds = ({
       assertRequest(getPurchase(owner).isActive, 'SUBSCRIPTION_REQUIRED');
       assertRequest(cursor <= recordLog.getRevision(), 'CURSOR_AHEAD');
       account.recordLogs.add(recordLog);
-      const rejectedRecords = recordLog.writeChanges(changes, account.userId);
-      return {...recordLog.readPage(cursor, pageSize), rejectedRecords};
+      return recordLog.sync({
+        cursor,
+        changes,
+        userId: account.userId,
+        pageSize,
+      });
     },
   };
 

@@ -9,8 +9,8 @@ export const createFakeRecordLog = () => {
   const rows = [];
   const rowIndexes = new Map();
 
-  const findRecord = (collection, id) =>
-    rows[rowIndexes.get(`${collection}/${id}`)]?.record;
+  const findRow = (collection, id) =>
+    rows[rowIndexes.get(`${collection}/${id}`)];
 
   const appendRecord = (collection, record) => {
     const key = `${collection}/${record.id}`;
@@ -18,57 +18,59 @@ export const createFakeRecordLog = () => {
       rows[rowIndexes.get(key)] = null;
     }
     rowIndexes.set(key, rows.length);
-    rows.push({collection, record});
+    rows.push({collection, record, revision: rows.length + 1});
   };
 
+  /** Returns the stored row if it wins against `record` and differs from it. */
   const mergeRecord = (collection, record, userId) => {
-    const stored = findRecord(collection, record.id);
-    if (stored && stored.updatedAt >= record.updatedAt) {
-      return;
+    const row = findRow(collection, record.id);
+    const authorId = row ? row.record.authorId : userId;
+    const upload = collection === 'cats' ? record : {...record, authorId};
+    if (!row || upload.updatedAt > row.record.updatedAt) {
+      appendRecord(collection, upload);
+      return null;
     }
-    const authorId = stored ? stored.authorId : userId;
-    appendRecord(
-      collection,
-      collection === 'cats' ? record : {...record, authorId},
-    );
+    return JSON.stringify(upload) === JSON.stringify(row.record) ? null : row;
+  };
+
+  const writeChanges = (changes, userId) => {
+    const rejectedRecords = [];
+    const conflictRows = [];
+    for (const [collection, recordType] of Object.entries(RECORD_TYPES)) {
+      for (const value of changes[collection] ?? []) {
+        const {record, error} = parseRecord(recordType, value);
+        if (error) {
+          rejectedRecords.push({id: value?.id ?? null, message: error.message});
+        } else {
+          conflictRows.push(mergeRecord(collection, record, userId));
+        }
+      }
+    }
+    return {rejectedRecords, conflictRows: conflictRows.filter(Boolean)};
   };
 
   return {
     getRevision: () => rows.length,
 
-    /** Stores the valid records of `changes`, and returns the rejected ones. */
-    writeChanges: (changes, userId) => {
-      const rejectedRecords = [];
-      for (const [collection, recordType] of Object.entries(RECORD_TYPES)) {
-        for (const value of changes[collection] ?? []) {
-          const {record, error} = parseRecord(recordType, value);
-          if (error) {
-            rejectedRecords.push({
-              id: value?.id ?? null,
-              message: error.message,
-            });
-          } else {
-            mergeRecord(collection, record, userId);
-          }
-        }
+    sync: ({cursor, changes, userId, pageSize}) => {
+      const {rejectedRecords, conflictRows} = writeChanges(changes, userId);
+      const nextCursor = Math.min(cursor + pageSize, rows.length);
+      const responseRows = [
+        // No later page would bring these to the phone.
+        ...conflictRows.filter(row => row.revision <= cursor),
+        ...rows.slice(cursor, nextCursor).filter(Boolean),
+      ];
+      const responseChanges = {cats: [], visits: [], weights: []};
+      for (const {collection, record} of responseRows) {
+        responseChanges[collection].push(record);
       }
-      return rejectedRecords;
-    },
-
-    readPage: (startCursor, pageSize) => {
-      const changes = {cats: [], visits: [], weights: []};
-      let cursor = startCursor;
-      let recordCount = 0;
-      while (cursor < rows.length && recordCount < pageSize) {
-        const row = rows[cursor];
-        cursor += 1;
-        if (row !== null) {
-          changes[row.collection].push(row.record);
-          recordCount += 1;
-        }
-      }
-      const latestCursor = rows.length;
-      return {cursor, latestCursor, hasMore: cursor < latestCursor, changes};
+      return {
+        cursor: nextCursor,
+        latestCursor: rows.length,
+        hasMore: nextCursor < rows.length,
+        changes: responseChanges,
+        rejectedRecords,
+      };
     },
 
     removeAuthor: userId => {

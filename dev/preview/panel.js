@@ -103,8 +103,7 @@ const renderMail = async () => {
     const response = await fetch(`${serverUrl}/dev/mail`);
     const messages = await response.json();
     return messages
-      .slice(-SHOWN_MAIL_COUNT)
-      .reverse()
+      .slice(0, SHOWN_MAIL_COUNT)
       .map(({to, subject, text}) =>
         createText(`To ${to}\n${subject}\n${text}`),
       );
