@@ -8,9 +8,6 @@ import {
 } from './httpClient';
 import {isApiError} from './serviceError';
 
-// axios labels a POST with no body as a form, which the server does not parse.
-const EMPTY_BODY = {};
-
 /** `adapter` is an axios adapter; by default, React Native's XMLHttpRequest. */
 export const createApiClient = ({baseUrl, tokenStorage, adapter}) => {
   const {sendRequest, getUrl} = createHttpClient({baseUrl, adapter});
@@ -44,7 +41,6 @@ export const createApiClient = ({baseUrl, tokenStorage, adapter}) => {
         await sendAuthorizedRequest({
           method: 'POST',
           url: '/auth/sign-out',
-          data: EMPTY_BODY,
           isSuccess: isNoContent,
         });
       } catch (error) {
@@ -78,7 +74,6 @@ export const createApiClient = ({baseUrl, tokenStorage, adapter}) => {
       sendAuthorizedRequest({
         method: 'POST',
         url: '/households',
-        data: EMPTY_BODY,
         isSuccess: hasField('members'),
       }),
 

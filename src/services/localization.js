@@ -1,6 +1,5 @@
 import {
   getCountry,
-  getLocales,
   getNumberFormatSettings,
   uses24HourClock,
   usesMetricSystem,
@@ -11,23 +10,17 @@ import {getWeekStartByRegion} from 'weekstart';
 const LETTER_PAPER_COUNTRIES =
   'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
-const isDayBeforeMonth = locale => {
-  const text = new Intl.DateTimeFormat(`${locale}-u-ca-gregory-nu-latn`, {
-    day: 'numeric',
-    month: 'numeric',
-    timeZone: 'UTC',
-  }).format(Date.UTC(2000, 10, 22));
-  return text.indexOf('22') < text.indexOf('11');
-};
+// react-native-localize reports no date order. These write month/day/year or
+// year/month/day.
+const MONTH_FIRST_COUNTRIES =
+  'AS BT CA CN GU HU JP KP KR LT MH MN MP NP PH PR TW UM US VI'.split(' ');
 
 export const createLocalization = () => ({
   getRegion: () => {
-    // The region is a setting of its own, and can differ from the language's.
     const country = getCountry();
-    const [{languageCode}] = getLocales();
     return {
       uses24HourClock: uses24HourClock(),
-      isDayBeforeMonth: isDayBeforeMonth(`${languageCode}-${country}`),
+      isDayBeforeMonth: !MONTH_FIRST_COUNTRIES.includes(country),
       firstWeekday: getWeekStartByRegion(country),
       weightUnit: usesMetricSystem() ? 'kg' : 'lb',
       decimalSeparator: getNumberFormatSettings().decimalSeparator,
