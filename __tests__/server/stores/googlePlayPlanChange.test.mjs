@@ -45,7 +45,9 @@ test('a failed lookup of the replaced token gives no verdict', async context => 
     second: buildSubscriptionResponse({linkedPurchaseToken: 'first'}),
   });
 
-  await assert.rejects(store.verifyToken('second'), /HTTP 503/);
+  await assert.rejects(store.verifyToken('second'), {
+    code: 'HTTP_503_backendError',
+  });
 });
 
 test('a replaced token is inactive despite a future expiryTime', async context => {

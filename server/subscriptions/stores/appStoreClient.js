@@ -4,6 +4,7 @@ import {
   AppStoreServerAPIClient,
   Environment,
 } from '@apple/app-store-server-library';
+import {createStoreError} from './createStoreError.js';
 
 const API_ORIGINS = {
   [Environment.PRODUCTION]: 'https://api.storekit.apple.com',
@@ -16,9 +17,9 @@ const UNKNOWN_PURCHASE_ERRORS = [
   APIError.TRANSACTION_ID_NOT_FOUND,
 ];
 
-const describeError = error =>
+const getErrorCode = error =>
   error instanceof APIException
-    ? `HTTP ${error.httpStatusCode}, errorCode ${error.apiError}`
+    ? ['HTTP', error.httpStatusCode, error.apiError].filter(Boolean).join('_')
     : (error.cause?.code ?? error.name);
 
 export const createAppStoreClient = (settings, storeEnvironment, fetch) => {
@@ -51,8 +52,7 @@ export const createAppStoreClient = (settings, storeEnvironment, fetch) => {
       if (UNKNOWN_PURCHASE_ERRORS.includes(error.apiError)) {
         return undefined;
       }
-      // No `cause`: a parse error quotes the response body.
-      throw new Error(`App Store request failed: ${describeError(error)}`);
+      throw createStoreError('App Store request failed', getErrorCode(error));
     }
   };
 

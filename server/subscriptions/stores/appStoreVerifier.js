@@ -8,6 +8,7 @@ import {
   VerificationStatus,
 } from '@apple/app-store-server-library';
 import {createAppStoreClient} from './appStoreClient.js';
+import {createStoreError} from './createStoreError.js';
 import {INACTIVE_VERDICT, findPlan} from './verdicts.js';
 
 // TestFlight and App Review buy in the sandbox and call the production server.
@@ -50,8 +51,9 @@ const decodeSubscription = async (dataVerifier, subscription) => {
         await dataVerifier.verifyAndDecodeRenewalInfo(signedRenewalInfo),
     };
   } catch (error) {
-    throw new Error(
-      `App Store response failed verification: ${VerificationStatus[error.status]}`,
+    throw createStoreError(
+      'App Store response failed verification',
+      VerificationStatus[error.status],
     );
   }
 };

@@ -1,4 +1,5 @@
 import {androidpublisher, auth} from '@googleapis/androidpublisher';
+import {createStoreError} from './createStoreError.js';
 
 const OAUTH_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 
@@ -17,9 +18,11 @@ const isUnknownToken = ({response}) =>
   UNKNOWN_TOKEN_CODES.includes(response?.data?.error?.code) &&
   getErrorReason(response) !== 'applicationNotFound';
 
-const describeError = ({response, code, cause, name}) =>
+const getErrorCode = ({response, code, cause, name}) =>
   response
-    ? `HTTP ${response.status}, reason ${getErrorReason(response) ?? null}`
+    ? ['HTTP', response.status, getErrorReason(response)]
+        .filter(Boolean)
+        .join('_')
     : (code ?? cause?.cause?.code ?? name);
 
 export const createGooglePlayClient = (
@@ -46,11 +49,13 @@ export const createGooglePlayClient = (
       if (isUnknownToken(error)) {
         return undefined;
       }
-      // No `cause`: the library's error holds the URL with the purchase token.
-      throw new Error(`Google Play request failed: ${describeError(error)}`);
+      throw createStoreError('Google Play request failed', getErrorCode(error));
     }
     if (!response.data?.subscriptionState) {
-      throw new Error('Google Play response has no subscriptionState');
+      throw createStoreError(
+        'Google Play response has no subscriptionState',
+        'INVALID_RESPONSE',
+      );
     }
     return response.data;
   };

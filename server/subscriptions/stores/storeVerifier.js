@@ -1,4 +1,5 @@
 import {createAppStoreVerifier} from './appStoreVerifier.js';
+import {createStoreError} from './createStoreError.js';
 import {createGooglePlayVerifier} from './googlePlayVerifier.js';
 import {readAppStoreSettings, readGooglePlaySettings} from './storeSettings.js';
 import {INACTIVE_VERDICT} from './verdicts.js';
@@ -8,7 +9,10 @@ const DEFAULT_TIMEOUT_MS = 8000;
 
 const rejectAfterTimeout = (promise, timeoutMs, message) =>
   new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(message)), timeoutMs);
+    const timer = setTimeout(
+      () => reject(createStoreError(message, 'TIMEOUT')),
+      timeoutMs,
+    );
     promise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 
@@ -54,8 +58,9 @@ export const createStoreVerifier = (
     // A contradictory response must neither grant nor end a subscription.
     const hasFutureExpiry = verdict.expiresAt > Date.now();
     if (verdict.isActive && !hasFutureExpiry) {
-      throw new Error(
-        `The ${platform} store reported an active subscription whose expiresAt is not in the future: ${verdict.expiresAt}`,
+      throw createStoreError(
+        `An active ${platform} subscription must expire in the future, received expiresAt ${verdict.expiresAt}`,
+        'INVALID_EXPIRY',
       );
     }
     return verdict;
