@@ -21,13 +21,13 @@
 <h2>On our server, if you sign in</h2>
 <ul>
   <li>
-    <strong>Your email address</strong>, to send you sign-in codes and to
-    recognize your account.
+    <strong>Your email address</strong>, to send you one-time codes and to
+    recognize your account, and a record of each sign-in, to keep you signed in.
   </li>
   <li>
     <strong>Your subscription</strong>: the proof of purchase from the App Store
-    or Google Play, your plan and when it renews. We check it with that store.
-    We never see your payment details.
+    or Google Play, whether it is active and until when. We check it with that
+    store. We never see your payment details.
   </li>
   <li>
     <strong>Your household</strong>, if you create or join one: its members, the
@@ -44,17 +44,19 @@
   </li>
 </ul>
 <p>
-  Whenever the app or your browser contacts our server, the server sees your IP
-  address and uses it to limit abuse. The connection is encrypted.
+  Our server sees your IP address whenever the app or your browser contacts it.
+  When you ask for a code, it keeps a scrambled form of your IP address and
+  email address for about an hour, to limit abuse. The connection is encrypted.
 </p>
 
 <h2>Who else sees it</h2>
 <ul>
   <li>
-    Household members see each other's email addresses and everything shared
-    with the household. Anyone with the invite code can join while there is
-    room. Someone who leaves or is removed keeps the copy that is already on
-    their phone.
+    Household members see each other's email addresses, when the owner's
+    subscription renews or ends, and everything shared with the household.
+    Anyone with the invite code can join while there is room. Someone who leaves
+    or is removed keeps the copy that is already on their phone, and what they
+    shared stays with the household.
   </li>
   <li>
     The services that host our server and deliver our email handle this
@@ -89,6 +91,11 @@
     App Store or Google Play.
   </li>
 </ul>
+<p>
+  Deleting a shared entry erases its note and details. Our server keeps its cat,
+  time, kind or weight, and who logged it, marked as deleted, until the
+  household ends. A household also ends when its owner leaves it.
+</p>
 <p>
   If you aren't signed in, you can erase the data on your phone in Settings.
 </p>
