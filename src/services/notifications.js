@@ -17,17 +17,22 @@ const LOG_PEE_ACTION_ID = 'logPee';
 // and iOS rounds it down to a second.
 const MIN_DELAY_MS = 2 * SECOND_MS;
 
-const parseEvent = ({type, detail}) => {
-  if (type === EventType.PRESS) {
-    return {type: 'open', catId: detail.notification.id};
-  }
-  if (
-    type === EventType.ACTION_PRESS &&
-    detail.pressAction.id === LOG_PEE_ACTION_ID
-  ) {
-    return {type: 'logPee', catId: detail.notification.id};
-  }
-  return null;
+// A second press can arrive before the system removes the notification.
+const createEventParser = () => {
+  const loggedOccurrenceIds = new Set();
+  return ({type, detail: {notification}}) => {
+    if (type === EventType.PRESS) {
+      return {type: 'open', catId: notification.id};
+    }
+    if (
+      type === EventType.ACTION_PRESS &&
+      !loggedOccurrenceIds.has(notification.data.occurrenceId)
+    ) {
+      loggedOccurrenceIds.add(notification.data.occurrenceId);
+      return {type: 'logPee', catId: notification.id};
+    }
+    return null;
+  };
 };
 
 const parsePermission = async ({authorizationStatus}) => {
@@ -43,8 +48,9 @@ const escapeText = text =>
     ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
     : text;
 
-const buildNotification = ({id, title, body, actionTitle}) => ({
+const buildNotification = ({id, at, title, body, actionTitle}) => ({
   id,
+  data: {occurrenceId: `${id}/${at}`},
   title: escapeText(title),
   body: escapeText(body),
   android: {
@@ -123,6 +129,7 @@ export const createNotifications = ({channelName}) => {
      * keeps no event for a screen that mounts later.
      */
     registerBackgroundHandler: handleEvent => {
+      const parseEvent = createEventParser();
       const deliverEvent = async (notifeeEvent, handlers) => {
         const event = parseEvent(notifeeEvent);
         if (event !== null) {

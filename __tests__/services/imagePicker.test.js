@@ -1,0 +1,46 @@
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {createImagePicker} from '../../src/services/imagePicker';
+
+jest.mock('@bam.tech/react-native-image-resizer', () => ({
+  createResizedImage: jest.fn(async () => ({uri: 'file:///resized.jpg'})),
+}));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+
+const {pickPhoto} = createImagePicker();
+
+test('a photo becomes a JPEG of at most 1,600 pixels without metadata', async () => {
+  launchImageLibrary.mockResolvedValue({assets: [{uri: 'file:///cat.heic'}]});
+
+  expect(await pickPhoto('library')).toEqual({uri: 'file:///resized.jpg'});
+  expect(ImageResizer.createResizedImage).toHaveBeenCalledWith(
+    'file:///cat.heic',
+    1600,
+    1600,
+    'JPEG',
+    80,
+    0,
+    null,
+    false,
+    {mode: 'contain', onlyScaleDown: true},
+  );
+});
+
+test('cancelling returns null', async () => {
+  launchCamera.mockResolvedValue({didCancel: true});
+
+  expect(await pickPhoto('camera')).toBeNull();
+});
+
+test.each([
+  ['permission', 'PERMISSION_DENIED'],
+  ['camera_unavailable', 'CAMERA_UNAVAILABLE'],
+  ['others', 'PICKER_FAILED'],
+])('the error "%s" rejects with %s', async (errorCode, code) => {
+  launchCamera.mockResolvedValue({errorCode});
+
+  await expect(pickPhoto('camera')).rejects.toMatchObject({code});
+});
