@@ -49,8 +49,9 @@ export const createFakeBackend = ({
     });
 
   const verifyCode = (email, code) => {
-    assertRequest(codesByEmail.get(email) === code, 'INVALID_CODE');
-    codesByEmail.delete(email);
+    const sent = codesByEmail.get(email);
+    assertRequest(sent && !sent.isUsed && sent.code === code, 'INVALID_CODE');
+    sent.isUsed = true;
     if (!accountsByEmail.has(email)) {
       accountsByEmail.set(email, {
         userId: generateId(),
@@ -139,10 +140,10 @@ export const createFakeBackend = ({
       requestCode: async email => {
         assertOnline();
         assertRequest(/^[^\s@]+@[^\s@]+$/.test(email.trim()), 'INVALID_EMAIL');
-        codesByEmail.set(
-          normalizeEmail(email),
-          generateDigits(SIGN_IN_CODE_LENGTH),
-        );
+        codesByEmail.set(normalizeEmail(email), {
+          code: generateDigits(SIGN_IN_CODE_LENGTH),
+          isUsed: false,
+        });
       },
       verifyCode: async (email, code) => {
         assertOnline();
@@ -165,6 +166,6 @@ export const createFakeBackend = ({
   return {
     createApiClient,
     setPurchase,
-    readCode: email => codesByEmail.get(normalizeEmail(email)),
+    readCode: email => codesByEmail.get(normalizeEmail(email))?.code,
   };
 };
