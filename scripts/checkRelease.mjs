@@ -1,5 +1,5 @@
 // Runs the steps of a release build that need neither Xcode nor the Android SDK.
-import {execFileSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join, relative} from 'node:path';
@@ -11,11 +11,19 @@ const CODEGEN =
 const HERMESC_HOST = process.platform === 'darwin' ? 'osx' : 'linux64';
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_HOST}-bin/hermesc`;
 
-const runCommand = (file, args) =>
-  execFileSync(file, args, {
+const runCommand = (file, args) => {
+  const {status, stdout, stderr, error} = spawnSync(file, args, {
     encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
   });
+  if (status !== 0) {
+    // Codegen reports its errors on stdout.
+    throw (
+      error ??
+      new Error(`${file} ${args.join(' ')} failed:\n${stdout}${stderr}`)
+    );
+  }
+  return stdout;
+};
 
 const buildBundle = (platform, outputDirectory) => {
   const bundleFile = join(outputDirectory, `${platform}.bundle`);
