@@ -10,6 +10,8 @@ import {createHouseholdService} from './households/householdService.js';
 import {addBodyParsers} from './http/bodyParsers.js';
 import {ApiError, sendError} from './http/errors.js';
 import {compileValidator} from './http/validation.js';
+import {addDeleteAccountRoutes} from './pages/deleteAccountRoutes.js';
+import {addLegalRoutes} from './pages/legalRoutes.js';
 import {addPhotoRoutes} from './photos/photoRoutes.js';
 import {createPhotoService} from './photos/photoService.js';
 import {addSubscriptionRoutes} from './subscriptions/subscriptionRoutes.js';
@@ -83,6 +85,8 @@ export const buildApp = ({
     return {status: 'ok'};
   });
   app.register(addSignInRoutes, services);
+  app.register(addDeleteAccountRoutes, services);
+  app.register(addLegalRoutes, {contactEmail: settings.contactEmail});
 
   app.register(async scope => {
     requireAuthentication(scope, services.sessions);

@@ -30,6 +30,10 @@ export const createServer = async ({settings, storeVerifier}) => {
       app.log.warn({code}, 'Expired rows were not deleted'),
     );
   }, CLEANUP_INTERVAL_MS).unref();
+  // A connection that is busy now would otherwise delay the stop by idling.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   app.addHook('onClose', async () => {
     clearInterval(cleanupTimer);
     await database.close();

@@ -1,4 +1,7 @@
-import {markPhotosErased} from '../photos/photoOwnerQueries.js';
+import {
+  findExclusivePhotos,
+  markPhotosErased,
+} from '../photos/photoOwnerQueries.js';
 import {runAccountTransaction} from './runAccountTransaction.js';
 
 // Includes households that the account has left.
@@ -41,13 +44,14 @@ const anonymizeRecords = (transaction, {householdId, userId, photoIds}) =>
 export const createAccountService = ({database, photoStore, logger}) => {
   const deleteAccount = async userId => {
     await runAccountTransaction(database, userId, async transaction => {
-      const photoIds = await markPhotosErased(transaction, userId);
+      const photoIds = await findExclusivePhotos(transaction, userId);
       const households = await lockAffectedHouseholds(transaction, {
         userId,
         photoIds,
       });
       for (const {id: householdId, ownerId} of households) {
         if (ownerId !== userId) {
+          await markPhotosErased(transaction, {householdId, photoIds});
           await anonymizeRecords(transaction, {householdId, userId, photoIds});
         }
       }

@@ -15,6 +15,8 @@ const emailSchema = v.pipe(
   v.rfcEmail(),
   // "ana@gmail" is valid by the RFC, but it is always a typing mistake.
   v.regex(/@.+\./),
+  // rfcEmail accepts leading, doubled and trailing dots, which SMTP refuses.
+  v.check(email => !/^\.|\.[.@]/.test(email)),
 );
 
 const codeSchema = v.pipe(

@@ -5,9 +5,9 @@ export const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 60_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
-// SQLSTATEs: connection failure, read-only standby, transaction rollback,
-// insufficient resources, and shutdown.
-const TRANSIENT_SQLSTATE = /^(08|25006|40|53|57)/;
+// SQLSTATEs that do not blame the statement: a refused or lost connection, a
+// read-only standby, a deadlock, exhausted resources, or a shutdown.
+const UNAVAILABLE_SQLSTATE = /^(08|25006|28|3D|40|53|55|57)/;
 
 const createUnavailableError = cause =>
   new ApiError('DATABASE_UNAVAILABLE', 'The database is unavailable', {cause});
@@ -27,7 +27,8 @@ const runQuery = async (client, text, values) => {
     return await client.query({name: getStatementName(text), text, values});
   } catch (error) {
     const isStatementError =
-      error instanceof pg.DatabaseError && !TRANSIENT_SQLSTATE.test(error.code);
+      error instanceof pg.DatabaseError &&
+      !UNAVAILABLE_SQLSTATE.test(error.code);
     throw isStatementError ? error : createUnavailableError(error);
   }
 };

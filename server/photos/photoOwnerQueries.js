@@ -15,25 +15,31 @@ export const claimNewPhotos = (transaction, {userId, photoIds}) =>
     [userId, photoIds],
   );
 
-/** Marks the photos that only `userId` owns, and returns their ids. */
-export const markPhotosErased = async (transaction, userId) => {
+/** Returns the ids of the photos that only `userId` owns. */
+export const findExclusivePhotos = async (transaction, userId) => {
   const {rows} = await transaction.query(
-    `INSERT INTO erased_photos (photo_id)
-     SELECT photo_id FROM photo_owners AS own
+    `SELECT photo_id FROM photo_owners AS own
      WHERE user_id = $1 AND NOT EXISTS (
        SELECT FROM photo_owners WHERE photo_id = own.photo_id AND user_id <> $1
-     )
-     ON CONFLICT DO NOTHING
-     RETURNING photo_id`,
+     )`,
     [userId],
   );
   return rows.map(row => row.photo_id);
 };
 
-export const findErasedPhotos = async (database, photoIds) => {
+export const markPhotosErased = (transaction, {householdId, photoIds}) =>
+  transaction.query(
+    `INSERT INTO erased_photos (household_id, photo_id)
+     SELECT $1, unnest($2::uuid[])
+     ON CONFLICT DO NOTHING`,
+    [householdId, photoIds],
+  );
+
+export const findErasedPhotos = async (database, {householdId, photoIds}) => {
   const {rows} = await database.query(
-    'SELECT photo_id FROM erased_photos WHERE photo_id = ANY ($1)',
-    [photoIds],
+    `SELECT photo_id FROM erased_photos
+     WHERE household_id = $1 AND photo_id = ANY ($2)`,
+    [householdId, photoIds],
   );
   return new Set(rows.map(row => row.photo_id));
 };

@@ -27,9 +27,20 @@ export const createPhotoStore = ({photoDirectory, photoMasterKey}) => {
   const getFilePath = ({userId, photoId}) =>
     path.join(photoDirectory, userId, photoId);
 
-  const getCipherOptions = ({userId, photoId, wrappedKey}) => ({
-    key: decryptBytes(wrappedKey, {key: photoMasterKey, context: userId}),
-    context: photoId,
+  const unwrapKey = ({userId, wrappedKey}) => {
+    try {
+      return decryptBytes(wrappedKey, {key: photoMasterKey, context: userId});
+    } catch (cause) {
+      throw new Error(
+        "PHOTO_MASTER_KEY does not decrypt the account's photo key",
+        {cause},
+      );
+    }
+  };
+
+  const getCipherOptions = photo => ({
+    key: unwrapKey(photo),
+    context: photo.photoId,
   });
 
   const generateWrappedKey = userId =>

@@ -4,14 +4,10 @@ const RETRY_INTERVAL_MS = 60_000;
 // A refund ends a subscription before its expiry, and only the store knows.
 const RECHECK_INTERVAL_MS = 24 * 3_600_000;
 
-const getNextCheckDate = expiresAt => {
-  const remainingMs = expiresAt - Date.now();
-  const delayMs =
-    remainingMs > 0
-      ? Math.min(remainingMs, RECHECK_INTERVAL_MS)
-      : RETRY_INTERVAL_MS;
-  return new Date(Date.now() + delayMs);
-};
+const getRetryDate = () => new Date(Date.now() + RETRY_INTERVAL_MS);
+
+const getNextCheckDate = expiresAt =>
+  new Date(Math.min(expiresAt, Date.now() + RECHECK_INTERVAL_MS));
 
 export const findSubscription = async (database, userId) => {
   const {rows} = await database.query(
@@ -22,40 +18,44 @@ export const findSubscription = async (database, userId) => {
   return rows[0] ?? null;
 };
 
-/**
- * Returns the purchase if it is due for a check, and postpones the next one, so
- * that one request waits for the store and the others use the last verdict.
- */
-export const claimDueCheck = async (database, userId) => {
+export const findPurchaseDueForCheck = async (database, userId) => {
   const {rows} = await database.query(
-    `UPDATE subscriptions SET next_check_at = $2
-     WHERE user_id = $1 AND next_check_at <= now()
-     RETURNING platform, purchase_token AS "purchaseToken"`,
-    [userId, new Date(Date.now() + RETRY_INTERVAL_MS)],
+    `SELECT platform, purchase_token AS "purchaseToken"
+     FROM subscriptions WHERE user_id = $1 AND next_check_at <= now()`,
+    [userId],
   );
   return rows[0] ?? null;
 };
 
+export const postponeCheck = (database, userId) =>
+  database.query(
+    'UPDATE subscriptions SET next_check_at = $2 WHERE user_id = $1',
+    [userId, getRetryDate()],
+  );
+
 /** Changes nothing if the account's stored purchase is a different one. */
-export const saveVerdict = (database, {userId, purchase, verdict}) =>
-  verdict.isActive
-    ? database.query(
-        `UPDATE subscriptions
-         SET is_active = true, expires_at = $3, next_check_at = $4
-         WHERE user_id = $1 AND purchase_token = $2`,
-        [
-          userId,
-          purchase.purchaseToken,
-          new Date(verdict.expiresAt),
-          getNextCheckDate(verdict.expiresAt),
-        ],
-      )
-    : database.query(
-        `UPDATE subscriptions
-         SET is_active = false, expires_at = least(expires_at, now())
-         WHERE user_id = $1 AND purchase_token = $2`,
-        [userId, purchase.purchaseToken],
-      );
+export const markActive = (database, {userId, purchase, expiresAt}) =>
+  database.query(
+    `UPDATE subscriptions
+     SET is_active = true, expires_at = $3, next_check_at = $4
+     WHERE user_id = $1 AND purchase_token = $2`,
+    [
+      userId,
+      purchase.purchaseToken,
+      new Date(expiresAt),
+      getNextCheckDate(expiresAt),
+    ],
+  );
+
+/** Changes nothing if the account's stored purchase is a different one. */
+export const markInactive = (database, {userId, purchase}) =>
+  database.query(
+    `UPDATE subscriptions
+     SET is_active = false, expires_at = least(expires_at, now()),
+       next_check_at = $3
+     WHERE user_id = $1 AND purchase_token = $2`,
+    [userId, purchase.purchaseToken, getRetryDate()],
+  );
 
 export const bindPurchase = async (database, {userId, purchase, verdict}) => {
   try {

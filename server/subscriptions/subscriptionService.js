@@ -2,9 +2,11 @@ import {runAccountTransaction} from '../accounts/runAccountTransaction.js';
 import {ApiError} from '../http/errors.js';
 import {
   bindPurchase,
-  claimDueCheck,
+  findPurchaseDueForCheck,
   findSubscription,
-  saveVerdict,
+  markActive,
+  markInactive,
+  postponeCheck,
 } from './subscriptionQueries.js';
 
 const STORE_OUTAGE_GRACE_MS = 3 * 24 * 3_600_000;
@@ -14,16 +16,20 @@ export const createSubscriptionService = ({
   storeVerifier,
   logger,
 }) => {
+  /** Returns null if the store gives no verdict. */
+  const fetchVerdict = purchase =>
+    storeVerifier.verifyPurchase(purchase).catch(error => {
+      logger.warn({platform: purchase.platform}, error.message);
+      return null;
+    });
+
   const registerPurchase = async (userId, purchase) => {
-    const verdict = await storeVerifier
-      .verifyPurchase(purchase)
-      .catch(cause => {
-        throw new ApiError('STORE_UNAVAILABLE', 'The store gave no verdict', {
-          cause,
-        });
-      });
+    const verdict = await fetchVerdict(purchase);
+    if (verdict === null) {
+      throw new ApiError('STORE_UNAVAILABLE', 'The store gave no verdict');
+    }
     if (!verdict.isActive) {
-      await saveVerdict(database, {userId, purchase, verdict});
+      await markInactive(database, {userId, purchase});
       throw new ApiError('SUBSCRIPTION_REQUIRED', 'The purchase is not active');
     }
     await runAccountTransaction(database, userId, transaction =>
@@ -35,18 +41,19 @@ export const createSubscriptionService = ({
 
   /** Asks the store again if the stored verdict is due for a check. */
   const refreshSubscription = async userId => {
-    const purchase = await claimDueCheck(database, userId);
+    const purchase = await findPurchaseDueForCheck(database, userId);
     if (purchase === null) {
       return;
     }
-    await storeVerifier.verifyPurchase(purchase).then(
-      verdict => saveVerdict(database, {userId, purchase, verdict}),
-      error =>
-        logger.warn(
-          {platform: purchase.platform, causeCode: error.code},
-          'The store gave no verdict, so the previous one holds',
-        ),
-    );
+    const verdict = await fetchVerdict(purchase);
+    if (verdict === null) {
+      await postponeCheck(database, userId);
+    } else if (verdict.isActive) {
+      const {expiresAt} = verdict;
+      await markActive(database, {userId, purchase, expiresAt});
+    } else {
+      await markInactive(database, {userId, purchase});
+    }
   };
 
   const isSubscriber = async userId => {

@@ -33,7 +33,7 @@ export const createSyncService = ({database, subscriptions}) => {
   };
 
   /** Records who owns each new photo, and removes references to erased ones. */
-  const resolvePhotos = async (userId, uploads) => {
+  const resolvePhotos = async ({householdId, userId}, uploads) => {
     const photoIds = uploads.flatMap(({record}) => record.photoId ?? []);
     if (photoIds.length === 0) {
       return uploads;
@@ -41,7 +41,7 @@ export const createSyncService = ({database, subscriptions}) => {
     await runAccountTransaction(database, userId, transaction =>
       claimNewPhotos(transaction, {userId, photoIds}),
     );
-    const erasedIds = await findErasedPhotos(database, photoIds);
+    const erasedIds = await findErasedPhotos(database, {householdId, photoIds});
     return uploads.map(({type, record}) => ({
       type,
       record: erasedIds.has(record.photoId)
@@ -55,7 +55,7 @@ export const createSyncService = ({database, subscriptions}) => {
     if (sentUploads.length === 0) {
       return [];
     }
-    const uploads = await resolvePhotos(userId, sentUploads);
+    const uploads = await resolvePhotos({householdId, userId}, sentUploads);
     const writtenCount = await writeRecords(database, {
       householdId,
       userId,
