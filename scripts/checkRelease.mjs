@@ -43,6 +43,8 @@ const buildBundle = (platform, outputDirectory) => {
   runCommand(HERMESC, [
     '-O',
     '-w',
+    // As in both release builds: it moves debug information out of the bytecode.
+    '-output-source-map',
     '-emit-binary',
     `-out=${bytecodeFile}`,
     bundleFile,

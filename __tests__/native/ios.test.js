@@ -90,6 +90,10 @@ test('a release build checks API_URL and disallows local HTTP', () => {
   expect(shellScript).toContain('NSAllowsLocalNetworking -bool NO');
 });
 
+test('a build emits a source map, as check:release assumes', () => {
+  expect(readText('ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
+});
+
 test("the launch screen's image and color are in the asset catalog", () => {
   const {resources} = readXml(
     `${APP_DIRECTORY}/${infoPlist.UILaunchStoryboardName}.storyboard`,
