@@ -105,7 +105,5 @@ CREATE INDEX ON photo_owners (user_id);
 
 -- Photos of deleted accounts, so that a late edit cannot restore a reference.
 CREATE TABLE erased_photos (
-  household_id uuid NOT NULL REFERENCES households ON DELETE CASCADE,
-  photo_id uuid NOT NULL,
-  PRIMARY KEY (household_id, photo_id)
+  photo_id uuid PRIMARY KEY
 );

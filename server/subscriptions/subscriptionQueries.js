@@ -1,5 +1,9 @@
 import {ApiError} from '../http/errors.js';
 
+const BINDING_CONSTRAINTS = [
+  'one_account_per_purchase',
+  'one_account_per_token',
+];
 const RETRY_INTERVAL_MS = 60_000;
 // A refund ends a subscription before its expiry, and only the store knows.
 const RECHECK_INTERVAL_MS = 24 * 3_600_000;
@@ -76,7 +80,7 @@ export const bindPurchase = async (database, {userId, purchase, verdict}) => {
       ],
     );
   } catch (error) {
-    if (error.constraint === 'one_account_per_purchase') {
+    if (BINDING_CONSTRAINTS.includes(error.constraint)) {
       throw new ApiError(
         'PURCHASE_IN_USE',
         'The purchase is bound to another account',

@@ -90,6 +90,16 @@ test("a stranger cannot take another account's purchase", async () => {
   assert.equal(formatStatus(response), '409 PURCHASE_IN_USE');
 });
 
+test('a token stays bound when the store changes its purchaseId', async () => {
+  const {purchaseToken} = await client.signInSubscriber();
+  const stranger = await client.signIn();
+  client.setVerdict(purchaseToken, {purchaseId: 'changed'});
+
+  const response = await stranger.putSubscription(purchaseToken);
+
+  assert.equal(formatStatus(response), '409 PURCHASE_IN_USE');
+});
+
 test('concurrent requests bind a purchase to one account', async () => {
   const users = await Promise.all([1, 2, 3, 4].map(() => client.signIn()));
 
