@@ -31,7 +31,9 @@ export const theme = {
     bold: 'PlusJakartaSans-Bold',
   },
   radii: {control: 8, card: 12},
-  spacing: {tiny: 4, small: 8, medium: 12, screen: 16, sheet: 22},
+  spacing: {tiny: 4, small: 8, medium: 12, card: 14, screen: 16, sheet: 22},
   minTouchSize: 44,
   tabBarHeight: 60,
+  // Text in fixed bars grows less, so that content keeps room to scroll.
+  maxBarFontScale: 1.3,
 };

@@ -15,3 +15,29 @@ export const getEntryDay = entry =>
 /** Every epoch day from `firstDay` to `lastDay`, inclusive. */
 export const listDays = (firstDay, lastDay) =>
   Array.from({length: lastDay - firstDay + 1}, (_, index) => firstDay + index);
+
+export const getYear = day => new Date(day * DAY_MS).getUTCFullYear();
+
+/**
+ * Returns the `{at, utcOffsetMinutes}` for a time that a picker showed, and
+ * returned as `pickedAt`, at the offset of `current`. The clock time that the
+ * user chose is kept. `getUtcOffsetMinutes(at)` describes the phone's zone.
+ */
+export const resolvePickedTime = (pickedAt, current, getUtcOffsetMinutes) => {
+  const isFromOtherZone =
+    getUtcOffsetMinutes(current.at) !== current.utcOffsetMinutes;
+  // In the phone's own zone, daylight saving may differ at the new time.
+  const utcOffsetMinutes = isFromOtherZone
+    ? current.utcOffsetMinutes
+    : getUtcOffsetMinutes(pickedAt);
+  const shiftMinutes = current.utcOffsetMinutes - utcOffsetMinutes;
+  return {at: pickedAt + shiftMinutes * MINUTE_MS, utcOffsetMinutes};
+};
+
+/** The `{at, utcOffsetMinutes}` of noon on epoch `day` in the phone's zone. */
+export const getNoonTime = (day, getUtcOffsetMinutes) => {
+  const utcNoon = day * DAY_MS + 12 * HOUR_MS;
+  const approximateAt = utcNoon - getUtcOffsetMinutes(utcNoon) * MINUTE_MS;
+  const utcOffsetMinutes = getUtcOffsetMinutes(approximateAt);
+  return {at: utcNoon - utcOffsetMinutes * MINUTE_MS, utcOffsetMinutes};
+};

@@ -1,0 +1,37 @@
+export const home = {
+  hours: '{{hours}}h',
+  never: 'none',
+  tileDetail: 'Pee {{pee}} · Poop {{poop}}',
+  spokenHours_one: '1 hour since the last visit',
+  spokenHours_other: '{{count}} hours since the last visit',
+  overdue: 'overdue',
+  noLogs: 'No logs yet',
+  loading: 'Loading…',
+  logFor: 'Log for {{name}}',
+  catToday: '{{name}} today',
+  nothingToday: 'nothing logged yet',
+  peeCount_one: '1 pee',
+  peeCount_other: '{{count}} pees',
+  poopCount_one: '1 poop',
+  poopCount_other: '{{count}} poops',
+  renewsSoon: 'Your plan renews soon',
+  readOnlyTitle: 'The free plan logs for {{name}}',
+  readOnlyMessage_one: '{{names}} is read-only. Nothing has been deleted.',
+  readOnlyMessage_other: '{{names}} are read-only. Nothing has been deleted.',
+  changeWritableCat: 'Change cat',
+  upgradeToLog: 'Upgrade to log for {{name}}',
+};
+
+export const unassigned = {
+  title: 'Which cat was it?',
+  count_one: '1 entry has no cat.',
+  count_other: '{{count}} entries have no cat.',
+  assign: 'Assign',
+  needsVet: 'Blood or straining: call your vet.',
+  explanation:
+    'Assign an entry only if you are sure. After {{dayCount}} days it leaves this list, and stays in the calendar as “cat unknown”.',
+  assignTo: 'Assign to',
+  assigned: 'Assigned to {{name}}',
+  emptyTitle: 'All assigned',
+  emptyMessage: 'Entries that you log under “Not sure which cat” wait here.',
+};
