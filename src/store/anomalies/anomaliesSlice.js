@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const anomaliesSlice = createSlice({
+  name: 'anomalies',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,35 @@
+import {entitlementReceived} from './entitlementSlice';
+
+export const refreshEntitlement =
+  () =>
+  (dispatch, getState, {billing, runTask}) =>
+    runTask('refreshEntitlement', async () => {
+      try {
+        dispatch(entitlementReceived(await billing.getEntitlement()));
+      } catch (error) {
+        // An unreachable store is not a lapse: the cached entitlement holds.
+        if (error.code !== 'STORE_UNAVAILABLE') {
+          throw error;
+        }
+      }
+    });
+
+/** Resolves to 'purchased', 'cancelled' or 'pending'. */
+export const purchasePlan =
+  plan =>
+  async (dispatch, getState, {billing}) => {
+    const {status, entitlement} = await billing.purchase(plan);
+    if (status === 'purchased') {
+      dispatch(entitlementReceived(entitlement));
+    }
+    return status;
+  };
+
+/** Resolves to whether the store account has a subscription. */
+export const restorePurchase =
+  () =>
+  async (dispatch, getState, {billing}) => {
+    const entitlement = await billing.restore();
+    dispatch(entitlementReceived(entitlement));
+    return entitlement.tier === 'paid';
+  };

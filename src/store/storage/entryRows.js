@@ -1,0 +1,60 @@
+// A partition is stored under `entries/<catKey>/<YYYY-MM>`. While that row is
+// unreadable it is left alone, and writes go to the same key followed by `/1`,
+// `/2` and so on. Loading merges whichever rows it can read.
+
+const KEY_PREFIX = 'entries/';
+
+export const parseRowKey = rowKey => {
+  const [, catKey, month] = rowKey.split('/');
+  return {catKey, month, partitionKey: `${catKey}/${month}`};
+};
+
+/** The keys of entry rows among `allKeys`, newest month first. */
+export const listRowKeys = allKeys =>
+  allKeys
+    .filter(key => key.startsWith(KEY_PREFIX))
+    .map(key => ({key, month: parseRowKey(key).month}))
+    .sort((first, second) => (first.month < second.month ? 1 : -1))
+    .map(({key}) => key);
+
+export const getWritableRowKey = (partitionKey, unreadableKeys) => {
+  const baseKey = KEY_PREFIX + partitionKey;
+  let rowKey = baseKey;
+  for (let suffix = 1; unreadableKeys.includes(rowKey); suffix += 1) {
+    rowKey = `${baseKey}/${suffix}`;
+  }
+  return rowKey;
+};
+
+const isEntry = value =>
+  typeof value?.id === 'string' &&
+  Number.isInteger(value.at) &&
+  (Array.isArray(value.conditions) || Number.isInteger(value.grams));
+
+const parseRow = (rowKey, text) => {
+  const entries = JSON.parse(text);
+  if (!Array.isArray(entries) || !entries.every(isEntry)) {
+    throw new Error(`Storage row ${rowKey} must be an array of entries`);
+  }
+  return entries;
+};
+
+/** Resolves to one `{rowKey, entries}` or `{rowKey, error}` for each key. */
+export const readRows = async (storage, rowKeys) => {
+  try {
+    const texts = await storage.getMany(rowKeys);
+    return rowKeys.map(rowKey => ({
+      rowKey,
+      entries: parseRow(rowKey, texts[rowKey]),
+    }));
+  } catch (error) {
+    if (rowKeys.length === 1) {
+      return [{rowKey: rowKeys[0], error}];
+    }
+    // One bad row fails the whole read, so read each row alone.
+    const results = await Promise.all(
+      rowKeys.map(rowKey => readRows(storage, [rowKey])),
+    );
+    return results.flat();
+  }
+};
