@@ -1,0 +1,70 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {theme} from '../../styles/theme';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Touchable} from './Touchable';
+
+/** A row of a ListCard. With `onPress` it is a button and ends in a chevron. */
+export const ListRow = ({
+  title,
+  detail,
+  tone,
+  icon,
+  leading = icon && <Icon glyph={icon} tone={tone ?? 'accent'} />,
+  trailing,
+  isLocked = false,
+  isBusy = false,
+  onPress,
+  ...touchableProps
+}) => {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="label" tone={tone}>
+          {title}
+        </AppText>
+        {detail ? <AppText variant="caption">{detail}</AppText> : null}
+      </View>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        {content}
+        {trailing}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={title}
+      aria-busy={isBusy}
+      accessibilityHint={detail}
+      onPress={() => !isBusy && onPress()}
+      style={styles.row}
+      {...touchableProps}>
+      {content}
+      {isBusy ? (
+        <ActivityIndicator color={theme.colors.accent} />
+      ) : (
+        (trailing ?? (
+          <Icon glyph={isLocked ? Lock : ChevronRight} tone="muted" size={18} />
+        ))
+      )}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.medium,
+    minHeight: 56,
+    paddingVertical: theme.spacing.medium,
+  },
+  text: {flex: 1, gap: 2},
+});

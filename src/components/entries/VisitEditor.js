@@ -1,0 +1,91 @@
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useNoteInput} from '../../hooks/useNoteInput';
+import {useTimeInput} from '../../hooks/useTimeInput';
+import {editEntry} from '../../store/entries/entryThunks';
+import {selectIsCatShared} from '../../store/sync/syncQueue';
+import {AppText} from '../common/AppText';
+import {Sheet} from '../common/Sheet';
+import {TextField} from '../common/TextField';
+import {VisitPhotoButton} from '../photos/VisitPhotoButton';
+import {DuplicateWarning} from './DuplicateWarning';
+import {EntryActions} from './EntryActions';
+import {VetAdvice} from './VetAdvice';
+import {VisitChips} from './VisitChips';
+import {VisitHeader} from './VisitHeader';
+
+// The chips open under the thumb, where a double tap would choose one.
+const DOUBLE_TAP_MS = 350;
+
+const useIsOpening = isNew => {
+  const [isOpening, setIsOpening] = useState(isNew);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isOpening;
+};
+
+export const VisitEditor = ({visit, isNew, onChangeCat}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const scrollRef = useRef(null);
+  const isOpening = useIsOpening(isNew);
+  const isShared = useSelector(state => selectIsCatShared(state, visit.catId));
+
+  const editVisit = fields => dispatch(editEntry(visit.id, fields));
+  const timeInput = useTimeInput(visit, editVisit);
+  const noteInput = useNoteInput(visit.note, note => editVisit({note}));
+  const isValid = !timeInput.errorMessage && !noteInput.errorMessage;
+  const closeSheet = useDiscardGuard(!isValid);
+  const saveAndClose = () => {
+    noteInput.saveDraft();
+    closeSheet();
+  };
+
+  const footer = (
+    <>
+      <TextField
+        label={t('entry.note')}
+        isLabelHidden
+        placeholder={t('entry.notePlaceholder')}
+        multiline
+        rows={noteInput.text ? 3 : 1}
+        value={noteInput.text}
+        onChangeText={noteInput.setText}
+        suffix={noteInput.counter}
+        errorMessage={noteInput.errorMessage}
+        accessory={<VisitPhotoButton visit={visit} />}
+      />
+      <EntryActions
+        deletableId={isNew ? null : visit.id}
+        canSave={isValid}
+        onSave={saveAndClose}
+      />
+    </>
+  );
+
+  return (
+    <Sheet footer={footer} scrollRef={scrollRef} ignoresTouches={isOpening}>
+      {isNew && <DuplicateWarning visit={visit} />}
+      <VisitHeader
+        visit={visit}
+        timeInput={timeInput}
+        onChange={editVisit}
+        onChangeCat={onChangeCat}
+      />
+      {visit.catId === null && (
+        <AppText variant="small">
+          {t(isShared ? 'entry.unknownCatShared' : 'entry.unknownCatHint')}
+        </AppText>
+      )}
+      <VisitChips visit={visit} onChange={editVisit} />
+      <VetAdvice
+        visit={visit}
+        onLayout={() => scrollRef.current.scrollToEnd()}
+      />
+    </Sheet>
+  );
+};

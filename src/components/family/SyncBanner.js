@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {useSyncSummary} from '../../hooks/useSyncSummary';
+import {
+  selectHouseholdId,
+  selectIsSessionExpired,
+} from '../../store/account/accountSlice';
+import {selectSyncFailureCount} from '../../store/sync/syncStatusSlice';
+import {Banner} from '../common/Banner';
+import {Button} from '../common/Button';
+import {SyncProgress} from './SyncProgress';
+
+// One or two failures are a passing gap in coverage.
+const PERSISTENT_FAILURE_COUNT = 3;
+
+/** Tells Home that its timers may lack what other members have logged. */
+export const SyncBanner = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {syncState, title, detail} = useSyncSummary();
+  const isInHousehold = useSelector(selectHouseholdId) !== null;
+  const isSessionExpired = useSelector(selectIsSessionExpired);
+  const failureCount = useSelector(selectSyncFailureCount);
+
+  if (isSessionExpired || (isInHousehold && syncState === 'signedOut')) {
+    return (
+      <Banner
+        icon={CloudOff}
+        title={title}
+        message={t('sync.signedOutMessage')}>
+        <Button
+          variant="link"
+          label={t('signIn.title')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </Banner>
+    );
+  }
+  const isStopped =
+    syncState === 'lapsed' || failureCount >= PERSISTENT_FAILURE_COUNT;
+  if (isInHousehold && isStopped) {
+    return (
+      <Banner
+        icon={CloudOff}
+        title={title}
+        message={t('sync.stoppedMessage', {detail})}>
+        <Button
+          variant="link"
+          label={t('sync.openFamily')}
+          onPress={() => navigation.navigate('Family')}
+        />
+      </Banner>
+    );
+  }
+  return <SyncProgress />;
+};

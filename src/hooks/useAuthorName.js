@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {selectHousehold, selectUserId} from '../store/account/accountSlice';
+import {selectIsCatShared} from '../store/sync/syncQueue';
+
+/** Who logged a shared `entry`, or null for a private or authorless one. */
+export const useAuthorName = ({catId, authorId}) => {
+  const {t} = useTranslation();
+  return useSelector(state => {
+    if (!authorId || !selectIsCatShared(state, catId)) {
+      return null;
+    }
+    if (authorId === selectUserId(state)) {
+      return t('entry.you');
+    }
+    const {members} = selectHousehold(state);
+    const author = members.find(member => member.userId === authorId);
+    return author?.email ?? t('entry.formerMember');
+  });
+};

@@ -1,0 +1,4 @@
+import {useSelector} from 'react-redux';
+import {selectFormatter} from '../store/runtime/runtimeSlice';
+
+export const useFormatter = () => useSelector(selectFormatter);

@@ -1,0 +1,33 @@
+import moment from 'moment';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {selectNow} from '../store/runtime/runtimeSlice';
+import {selectLastSyncAt} from '../store/settings/settingsSlice';
+import {selectSyncState} from '../store/sync/selectSyncState';
+import {selectWaitingChangeCount} from '../store/sync/syncQueue';
+import {selectRejectedIds} from '../store/sync/syncSlice';
+
+/** The household's sync state, with a `title` and `detail` for the user. */
+export const useSyncSummary = () => {
+  const {t} = useTranslation();
+  const syncState = useSelector(selectSyncState);
+  const now = useSelector(selectNow);
+  const lastSyncAt = useSelector(selectLastSyncAt);
+  const waitingCount = useSelector(selectWaitingChangeCount);
+  const rejectedCount = useSelector(selectRejectedIds).length;
+
+  const details = [
+    lastSyncAt === null
+      ? t('sync.never')
+      : t('sync.lastSync', {
+          duration: moment.duration(now - lastSyncAt).humanize(),
+        }),
+    waitingCount > 0 && t('sync.waiting', {count: waitingCount}),
+    rejectedCount > 0 && t('sync.rejected', {count: rejectedCount}),
+  ];
+  return {
+    syncState,
+    title: t(`sync.states.${syncState}`),
+    detail: details.filter(Boolean).join(' · '),
+  };
+};

@@ -1,0 +1,67 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {AddCatButton} from '../../components/cats/AddCatButton';
+import {CatChoiceRow} from '../../components/cats/CatChoiceRow';
+import {TileChooser} from '../../components/cats/TileChooser';
+import {Sheet} from '../../components/common/Sheet';
+import {
+  selectHasSeveralCats,
+  selectIsUnknownCatSelected,
+  selectSelectedCat,
+} from '../../store/cats/catSelection';
+import {
+  catSelected,
+  unknownCatSelected,
+} from '../../store/settings/settingsSlice';
+import {selectTimers} from '../../store/timers/timerSelectors';
+
+export const CatPickerSheet = ({route, navigation}) => {
+  const {isForLogging} = route.params;
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const timers = useSelector(selectTimers);
+  const selectedCat = useSelector(selectSelectedCat);
+  const hasSeveralCats = useSelector(selectHasSeveralCats);
+  const isUnknown = useSelector(selectIsUnknownCatSelected) && isForLogging;
+
+  const dispatchAndClose = action => {
+    dispatch(action);
+    navigation.goBack();
+  };
+  const describeTimer = ({status, elapsedHours, isReadOnly}) => {
+    if (isReadOnly) {
+      return t('cats.readOnly');
+    }
+    return status === 'empty'
+      ? t('home.noLogs')
+      : t('cats.sinceLastVisit', {hours: elapsedHours});
+  };
+
+  return (
+    <Sheet title={t('cats.choose')}>
+      <View role="radiogroup">
+        {timers.map(timer => (
+          <CatChoiceRow
+            key={timer.cat.id}
+            cat={timer.cat}
+            detail={describeTimer(timer)}
+            tone={timer.isRed ? 'redText' : undefined}
+            isSelected={!isUnknown && timer.cat === selectedCat}
+            onPress={() => dispatchAndClose(catSelected(timer.cat.id))}
+          />
+        ))}
+        {isForLogging && hasSeveralCats && (
+          <CatChoiceRow
+            cat={null}
+            detail={t('cats.notSureDetail')}
+            isSelected={isUnknown}
+            onPress={() => dispatchAndClose(unknownCatSelected())}
+          />
+        )}
+      </View>
+      {isForLogging && <TileChooser />}
+      {!hasSeveralCats && <AddCatButton variant="secondary" />}
+    </Sheet>
+  );
+};
