@@ -10,6 +10,7 @@ const packagesToTransform = [
   'immer',
   'jspdf[^/]*',
   'lucide-react-native',
+  'plist',
   'react-redux',
   'standard-navigation',
 ];

@@ -1,0 +1,74 @@
+import {act, render, screen, userEvent} from '@testing-library/react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {App} from '../../App';
+import {FakeDateTimePicker} from '../../dev/fakes/FakeDateTimePicker';
+import {createStore} from '../../src/store/createStore';
+import {createPhone, flushPromises} from './phone';
+
+const WINDOW_METRICS = {
+  frame: {x: 0, y: 0, width: 390, height: 844},
+  insets: {top: 47, left: 0, right: 0, bottom: 34},
+};
+
+// Longer than a screen transition and than a new sheet's double-tap guard.
+const SETTLE_DURATION_MS = 400;
+
+/** Runs `change`, then renders what follows from it. */
+export const actAndFlush = change =>
+  act(async () => {
+    await change();
+    await flushPromises();
+  });
+
+/** Fires the timers of the next `durationMs`. The phone's clock stands still. */
+export const advanceTimers = durationMs =>
+  actAndFlush(() => jest.advanceTimersByTimeAsync(durationMs));
+
+export const press = async (name, role = 'button') => {
+  await userEvent.press(screen.getByRole(role, {name}));
+  await advanceTimers(0);
+  await advanceTimers(SETTLE_DURATION_MS);
+};
+
+export const openTab = name => press(name, 'tab');
+
+/** Replaces the text of the field with `label`. */
+export const fillField = (label, text) =>
+  userEvent.paste(screen.getByLabelText(label), text);
+
+/** Renders the whole app on `services`, as a launch does, with fake timers. */
+export const launchApp = async services => {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  const store = createStore(services);
+  render(
+    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+      <App
+        store={store}
+        services={{...services, DateTimePicker: FakeDateTimePicker}}
+      />
+    </SafeAreaProvider>,
+  );
+  await advanceTimers(0);
+  await advanceTimers(SETTLE_DURATION_MS);
+
+  return {
+    services,
+    store,
+    restartApp: () => {
+      screen.unmount();
+      return launchApp(services);
+    },
+    /** Leaves the app, and returns to it at `time`. */
+    resumeAt: time =>
+      actAndFlush(() => {
+        services.appState.setForeground(false);
+        services.clock.setNow(Date.parse(time));
+        services.appState.setForeground(true);
+      }),
+  };
+};
+
+/** Takes the options of `createPhone`. */
+export const renderApp = async options => launchApp(await createPhone(options));
