@@ -3,6 +3,7 @@ import {App} from '../../App.js';
 import {saveCats} from '../../src/store/cats/catThunks.js';
 import {createStore} from '../../src/store/createStore.js';
 import {saveEntries} from '../../src/store/entries/entryThunks.js';
+import {openStorage} from '../../src/store/storage/loadThunks.js';
 import {generateSampleHousehold} from '../sampleHousehold.js';
 import {openBrowserServices} from './browserServices.js';
 import {phoneNumber, readSetting, writeSetting} from './settings.js';
@@ -30,7 +31,8 @@ const createControls = (store, services) => {
         seed: Number(phoneNumber),
         ...options,
       });
-      await store.dispatch(saveCats(cats));
+      await store.dispatch(openStorage());
+      store.dispatch(saveCats(cats));
       await store.dispatch(saveEntries(entries));
     },
     advanceClock: durationMs => {
