@@ -23,7 +23,7 @@ import {createStorage} from './src/services/storage';
 import {createTokenStorage} from './src/services/tokenStorage';
 import {createVibration} from './src/services/vibration';
 import {createStore} from './src/store/createStore';
-import {handleNotificationEvent} from './src/store/notifications/notificationThunks';
+import {handleNotificationEvent} from './src/store/notifications/notificationEvents';
 import {syncInBackground} from './src/store/sync/syncThunks';
 
 const clock = createClock();
