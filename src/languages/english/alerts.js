@@ -46,10 +46,11 @@ export const alerts = {
   lowPees_other: '{{count}} low-volume pees',
   conjunction: ' and ',
   earlierOnset: 'The first signs date from {{date}}.',
-  advice: 'Please book a vet visit.',
-  urgentAdvice: 'Please see a vet today.',
-  emergencyAdvice:
-    'A cat that cannot pee needs emergency care. Call a vet now.',
+  advice: {
+    warning: 'Please book a vet visit.',
+    danger: 'Please book a vet visit today.',
+    emergency: 'A cat that cannot pee needs emergency care. Call a vet now.',
+  },
   showOthers_one: 'Show {{count}} more alert',
   showOthers_other: 'Show {{count}} more alerts',
   hideOthers: 'Show fewer alerts',
