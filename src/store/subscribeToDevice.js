@@ -1,6 +1,6 @@
 import {SECOND_MS} from '../utils/time';
 import {refreshEntitlement} from './entitlement/entitlementThunks';
-import {handleNotificationEvent} from './notifications/notificationThunks';
+import {handleNotificationEvent} from './notifications/notificationEvents';
 import {
   connectionChanged,
   foregroundChanged,

@@ -100,6 +100,8 @@ export const notification = {
   sharedBody:
     '$t(notification.body) This phone last synced with your household on {{date}} at {{time}}.',
   logPee: 'Log a pee',
+  unsavedTitle: 'That pee could not be saved',
+  unsavedBody: 'Your phone may be full. Open Pawtally to check the log.',
   channelName: 'Pee reminders',
 };
 

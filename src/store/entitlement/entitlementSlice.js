@@ -45,6 +45,5 @@ export const {entitlementReceived, renewalVerified, fishShown} =
 
 export const selectPlan = state => state.entitlement.plan;
 export const selectAutoRenew = state => state.entitlement.autoRenew;
-export const selectPurchaseToken = state => state.entitlement.purchaseToken;
 export const selectVerifiedRenewsAt = state =>
   state.entitlement.verifiedRenewsAt;

@@ -1,9 +1,5 @@
 import {selectCat} from '../cats/catsSlice';
-import {addEntry} from '../entries/entryThunks';
-import {catSelected} from '../settings/settingsSlice';
-import {openStorage} from '../storage/loadThunks';
 import {selectIsCatHistoryComplete} from '../storage/storageSlice';
-import {flushWrites} from '../storage/writeThunks';
 import {
   notificationScheduled,
   permissionAnswered,
@@ -13,7 +9,6 @@ import {
   selectScheduledTimes,
 } from './notificationsSlice';
 import {selectPeeNotifications} from './selectPeeNotifications';
-import {notificationOpened} from '../runtime/runtimeSlice';
 
 // Android keeps at most 50 pending notifications, and iOS 64.
 const MAX_SCHEDULED_COUNT = 50;
@@ -35,13 +30,18 @@ export const askPermissionOnce =
 
 /** Whether the pending notification of `catId` stays as the system has it. */
 const selectIsStillValid = (state, catId, notification) => {
-  if (notification) {
-    // Android can deliver late. Cancelling now would drop a warning that is due.
-    return notification.at === selectScheduledTimes(state)[catId];
+  if (selectCat(state, catId)?.archived !== false) {
+    return false;
   }
   // The pee behind it may be in a month that is not in memory.
-  const isActive = selectCat(state, catId)?.archived === false;
-  return isActive && !selectIsCatHistoryComplete(state, catId);
+  if (!selectIsCatHistoryComplete(state, catId)) {
+    return true;
+  }
+  // Android can deliver late, so cancelling would drop a warning that is due.
+  return (
+    Boolean(notification) &&
+    notification.at === selectScheduledTimes(state)[catId]
+  );
 };
 
 /** Makes the system's pending notifications match the state. */
@@ -75,22 +75,3 @@ export const reconcileNotifications =
         }),
       );
     });
-
-/** Handles a tap on a notification or its action, with or without screens. */
-export const handleNotificationEvent =
-  ({type, catId}) =>
-  async (dispatch, getState) => {
-    const isOpen = await dispatch(openStorage());
-    if (!isOpen || !selectCat(getState(), catId)) {
-      return;
-    }
-    if (type === 'logPee') {
-      await dispatch(addEntry({catId, kind: 'pee'}));
-    } else {
-      dispatch(catSelected(catId));
-      dispatch(notificationOpened());
-    }
-    await dispatch(flushWrites());
-    await dispatch(reconcileNotifications());
-    await dispatch(flushWrites());
-  };
