@@ -2,7 +2,7 @@ const BAR_TO_SLOT_RATIO = 0.7;
 const MAX_BAR_WIDTH = 24;
 const MAX_CORNER_RADIUS = 2.5;
 const MAX_DOT_SIZE = 3;
-// A logged day with 0 pees keeps a sliver, to differ from an unlogged day.
+// A logged day with 0 pees still has a bar, to differ from an unlogged day.
 const MIN_BAR_HEIGHT = 3;
 
 const buildRoundedRectPath = ({centerX, bottom, width, height}) => {
