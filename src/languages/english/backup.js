@@ -1,7 +1,7 @@
 export const backup = {
   title: 'Your data',
   save: 'Save a backup',
-  saveDetail: 'All cats and their whole history. Photos are not in it.',
+  saveDetail: 'Every cat’s whole history, without photos',
   lastSaved: 'Last backup: {{date}}',
   neverSaved: 'No backup saved yet',
   saving: 'Preparing the backup…',
@@ -71,11 +71,12 @@ export const restore = {
     NOT_A_BACKUP:
       'It is not a Pawtally backup. Look for a file whose name starts with “pawtally-backup”.',
     BACKUP_DAMAGED:
-      'The backup is cut off or damaged. Copy or download it again, or choose another one.',
+      'The backup is cut off, or was damaged by editing. Copy or download it again, or choose another one.',
     BACKUP_NOT_UTF8:
       'Another program saved it in a different text encoding. Choose the original, or save it again as UTF-8.',
     BACKUP_TOO_NEW:
       'The backup was saved by a newer version of Pawtally. Update the app, then try again.',
+    INVALID_ENVELOPE: 'The backup has a missing or invalid {{field}}.',
     INVALID_RECORD: '{{record}} in the backup cannot be read.',
     INVALID_FIELD:
       '{{record}} in the backup has a missing or invalid {{field}}.',
@@ -89,6 +90,11 @@ export const restore = {
   },
   recordWithCat: '{{record}} ({{name}})',
   fields: {
+    version: 'version number',
+    savedAt: 'date',
+    cats: 'list of cats',
+    visits: 'list of entries',
+    weights: 'list of weights',
     id: 'ID',
     name: 'name',
     birthYear: 'birth year',

@@ -11,6 +11,15 @@ const FORMAT_MARKER = `"${FORMAT_NAME}"`;
 const UTF16_FORMAT_MARKER = [...FORMAT_MARKER].join('\0');
 const REPLACEMENT_CHARACTER = '\ufffd';
 
+const ENVELOPE_PREDICATES = {
+  version: version => version === FORMAT_VERSION,
+  savedAt: Number.isInteger,
+  utcOffsetMinutes: Number.isInteger,
+  cats: Array.isArray,
+  visits: Array.isArray,
+  weights: Array.isArray,
+};
+
 const createError = ({message, ...fields}) =>
   Object.assign(new Error(message), fields);
 
@@ -39,22 +48,18 @@ const assertEnvelope = envelope => {
       message: `format must be ${FORMAT_MARKER}`,
     });
   }
-  const {version, savedAt, utcOffsetMinutes} = envelope;
+  const {version} = envelope;
   if (Number.isInteger(version) && version > FORMAT_VERSION) {
     throw createError({
       code: 'BACKUP_TOO_NEW',
       message: `version must be at most ${FORMAT_VERSION}, received ${version}`,
     });
   }
-  const isComplete =
-    version === FORMAT_VERSION &&
-    [savedAt, utcOffsetMinutes].every(Number.isInteger) &&
-    LIST_NAMES.every(listName => Array.isArray(envelope[listName]));
-  if (!isComplete) {
-    throw createError({
-      code: 'BACKUP_DAMAGED',
-      message: `backup must have version, savedAt, utcOffsetMinutes, ${LIST_NAMES.join(', ')}`,
-    });
+  for (const [field, isValid] of Object.entries(ENVELOPE_PREDICATES)) {
+    if (!isValid(envelope[field])) {
+      const message = `backup.${field} is missing or invalid`;
+      throw createError({code: 'INVALID_ENVELOPE', field, message});
+    }
   }
 };
 
