@@ -1,0 +1,36 @@
+import {t} from '../../languages/i18n';
+import {getEntryDay} from '../time';
+
+/**
+ * Compares the range's latest weight with its first, or with the last one
+ * before the range when the range has only one.
+ */
+export const describeWeightChange = ({weights, earlierWeight}, formatter) => {
+  const {formatDay, formatNumber, formatWeight} = formatter;
+  const formatReading = reading => ({
+    weight: formatWeight(reading.grams),
+    date: formatDay(getEntryDay(reading)),
+  });
+  if (weights.length === 0) {
+    return earlierWeight
+      ? t('report.weight.lastEarlier', formatReading(earlierWeight))
+      : t('report.noneInRange');
+  }
+
+  const latest = weights[weights.length - 1];
+  const reference = weights.length > 1 ? weights[0] : earlierWeight;
+  const latestText = t('report.weight.latest', formatReading(latest));
+  if (!reference) {
+    return latestText;
+  }
+  const changeGrams = Math.abs(latest.grams - reference.grams);
+  const change = formatWeight(changeGrams);
+  const direction = latest.grams > reference.grams ? 'up' : 'down';
+  const changeKey = change === formatWeight(0) ? 'unchanged' : direction;
+  const changeText = t(`report.weight.${changeKey}`, {
+    ...formatReading(reference),
+    change,
+    percent: formatNumber((100 * changeGrams) / reference.grams),
+  });
+  return `${latestText}\n${changeText}`;
+};
