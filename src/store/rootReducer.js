@@ -2,6 +2,7 @@ import {combineReducers} from '@reduxjs/toolkit';
 import {persistReducer} from 'redux-persist';
 import {accountSlice} from './account/accountSlice';
 import {anomaliesSlice} from './anomalies/anomaliesSlice';
+import {findingsSlice} from './anomalies/findingsSlice';
 import {catsSlice} from './cats/catsSlice';
 import {entitlementSlice} from './entitlement/entitlementSlice';
 import {entriesSlice} from './entries/entriesSlice';
@@ -39,6 +40,7 @@ export const createRootReducer = sliceStorage => {
   return combineReducers({
     ...Object.fromEntries(persistedReducers),
     entries: resetOnErase(entriesSlice),
+    findings: resetOnErase(findingsSlice),
     runtime: runtimeSlice.reducer,
     storage: storageSlice.reducer,
     syncStatus: syncStatusSlice.reducer,

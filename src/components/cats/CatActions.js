@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileText from 'lucide-react-native/icons/file-text';
 import List from 'lucide-react-native/icons/list';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {useConfirmation} from '../../contexts/ConfirmContext';
+import {usePaidRoute} from '../../hooks/usePaidRoute';
 import {useShareCat} from '../../hooks/useShareCat';
 import {selectHouseholdId} from '../../store/account/accountSlice';
 import {editCat} from '../../store/cats/catThunks';
@@ -19,6 +21,7 @@ export const CatActions = ({cat}) => {
   const navigation = useNavigation();
   const askConfirmation = useConfirmation();
   const shareCat = useShareCat();
+  const {isLocked, openPaidRoute} = usePaidRoute();
   const canAddCat = useSelector(selectCanAddCat);
   const householdId = useSelector(selectHouseholdId);
 
@@ -47,6 +50,12 @@ export const CatActions = ({cat}) => {
         icon={List}
         title={t('cats.history')}
         onPress={() => navigation.navigate('History', {catId: cat.id})}
+      />
+      <ListRow
+        icon={FileText}
+        title={t('exportPdf.title')}
+        isLocked={isLocked}
+        onPress={() => openPaidRoute('ExportPdf', {catId: cat.id})}
       />
       {cat.householdId !== householdId && (
         <ListRow

@@ -86,7 +86,11 @@ export const moveEntryToCat =
   (dispatch, getState, {entryIndex}) => {
     const {now} = dispatch(readClock());
     const entry = entryIndex.get(entryId);
-    const movedEntry = applyEdit(entry, {id: uuid.v4(), catId}, now);
+    const movedEntry = applyEdit(
+      entry,
+      {id: uuid.v4(), catId, authorId: selectUserId(getState())},
+      now,
+    );
     dispatch(mergeEntries([movedEntry, buildTombstone(entry, now)], 'user'));
     return movedEntry;
   };

@@ -17,7 +17,12 @@ import {runSync} from './syncThunks';
 
 const queueChangedEntries = ({payload: {changes, source}}, {dispatch}) => {
   if (source !== 'sync') {
-    dispatch(queueEntries(changes.map(change => change.entry)));
+    dispatch(
+      queueEntries(
+        changes.map(change => change.entry),
+        source,
+      ),
+    );
   }
 };
 

@@ -57,30 +57,42 @@ const selectStoredPartitionKeys = (state, catId) => {
   return [...loadedKeys, ...otherKeys];
 };
 
-export const queueEntries = entries => (dispatch, getState) => {
+// An unknown cat's entries from outside the household may be about a private
+// cat, so they are sent only once the phone has none.
+const selectHasPrivateCat = state =>
+  selectAllCats(state).some(cat => !cat.householdId);
+
+/** Queues those of `entries` that are shared. `source` is 'user' or 'restore'. */
+export const queueEntries = (entries, source) => (dispatch, getState) => {
   const state = getState();
-  const shared = entries.filter(({catId}) => selectIsCatShared(state, catId));
+  const withholdsUnknownCat =
+    source === 'restore' && selectHasPrivateCat(state);
+  const shared = entries.filter(
+    ({catId}) =>
+      selectIsCatShared(state, catId) &&
+      !(catId === null && withholdsUnknownCat),
+  );
   if (shared.length === 0) {
     return;
   }
   const hasRoom =
     selectQueuedIds(state).length + shared.length <= UPLOAD_BATCH_SIZE;
+  // A whole month of the unknown cat would carry its withheld entries along.
+  const mustQueueIds =
+    selectHasPrivateCat(state) && shared.some(({catId}) => catId === null);
   dispatch(
-    hasRoom
+    hasRoom || mustQueueIds
       ? recordsQueued(shared.map(entry => entry.id))
       : partitionsQueued(shared.map(getPartitionKey)),
   );
 };
 
-/**
- * Queues the cats and all their entries. Older entries of an unknown cat may be
- * about a private cat, so they follow only once the phone has none.
- */
+/** Queues the cats and all their entries. */
 export const queueHistory = catIds => (dispatch, getState) => {
   const state = getState();
-  const hasPrivateCat = selectAllCats(state).some(cat => !cat.householdId);
-  const partitionKeys = (hasPrivateCat ? catIds : [...catIds, null]).flatMap(
-    catId => selectStoredPartitionKeys(state, catId),
+  const historyCatIds = selectHasPrivateCat(state) ? catIds : [...catIds, null];
+  const partitionKeys = historyCatIds.flatMap(catId =>
+    selectStoredPartitionKeys(state, catId),
   );
   dispatch(recordsQueued(catIds));
   dispatch(partitionsQueued(partitionKeys));
