@@ -1,33 +1,60 @@
-import {createSlice, freeze} from '@reduxjs/toolkit';
+import {createSlice} from '@reduxjs/toolkit';
 
 const EMPTY_CAT_STATE = {anomalies: [], uncheckedIds: []};
 
-// The state is `{[catId]: {anomalies, uncheckedIds}}`. `uncheckedIds` names the
+const mergeIds = (first, second) => [...new Set([...first, ...second])];
+
+export const findAnomaly = (byCat, {catId, anomalyId}) =>
+  byCat[catId].anomalies.findLast(({id}) => id === anomalyId);
+
+// `byCat` is `{[catId]: {anomalies, uncheckedIds}}`. `uncheckedIds` names the
 // anomalies to evaluate again once the cat's whole history is in memory.
 export const anomaliesSlice = createSlice({
   name: 'anomalies',
-  initialState: {},
+  initialState: {byCat: {}},
   reducers: {
-    anomaliesChanged: (state, {payload: {catId, anomalies, uncheckedIds}}) => {
-      // Immer skips a frozen array; otherwise it would walk every anomaly.
-      state[catId] = {anomalies: freeze(anomalies), uncheckedIds};
-    },
-    anomalyDismissed: (state, {payload: {catId, anomalyId, entryIds}}) => {
-      const anomaly = state[catId].anomalies.findLast(
-        ({id}) => id === anomalyId,
+    anomalyDetected: ({byCat}, {payload: anomaly}) => {
+      byCat[anomaly.catId] ??= {anomalies: [], uncheckedIds: []};
+      const {anomalies} = byCat[anomaly.catId];
+      // It is the newest, unless the phone's clock has been set back.
+      const previousIndex = anomalies.findLastIndex(
+        ({detectedAt}) => detectedAt <= anomaly.detectedAt,
       );
+      anomalies.splice(previousIndex + 1, 0, anomaly);
+    },
+    anomalyConfirmed: ({byCat}, {payload}) => {
+      findAnomaly(byCat, payload).confirmedAt = payload.confirmedAt;
+    },
+    anomalyDismissed: ({byCat}, {payload}) => {
+      const anomaly = findAnomaly(byCat, payload);
       anomaly.dismissed = true;
-      anomaly.dismissedEntryIds = [
-        ...new Set([...anomaly.dismissedEntryIds, ...entryIds]),
-      ];
+      anomaly.dismissedEntryIds = mergeIds(
+        anomaly.dismissedEntryIds,
+        payload.entryIds,
+      );
+    },
+    recheckDeferred: ({byCat}, {payload: {catId, anomalyIds}}) => {
+      const catState = byCat[catId];
+      catState.uncheckedIds = mergeIds(catState.uncheckedIds, anomalyIds);
+    },
+    anomaliesRechecked: ({byCat}, {payload: {catId, anomalies}}) => {
+      byCat[catId] = {anomalies, uncheckedIds: []};
     },
   },
 });
 
-export const {anomaliesChanged, anomalyDismissed} = anomaliesSlice.actions;
+export const {
+  anomalyDetected,
+  anomalyConfirmed,
+  anomalyDismissed,
+  recheckDeferred,
+  anomaliesRechecked,
+} = anomaliesSlice.actions;
+
+export const selectAnomaliesByCat = state => state.anomalies.byCat;
 
 const selectCatState = (state, catId) =>
-  state.anomalies[catId] ?? EMPTY_CAT_STATE;
+  state.anomalies.byCat[catId] ?? EMPTY_CAT_STATE;
 
 /** The cat's stored anomalies, oldest first, with the figures at detection. */
 export const selectCatAnomalies = (state, catId) =>
