@@ -64,3 +64,12 @@ test('a cat new to the phone arrives private, and nothing about it syncs', async
     visits: [],
   });
 });
+
+test('an unknown cat’s entries restored beside a private cat do not sync', async () => {
+  const {member} = await restoreAsOwner({
+    cats: [miso],
+    visits: [buildVisit({catId: null})],
+  });
+
+  expect(member.select(selectEntries, null)).toEqual([]);
+});
