@@ -66,7 +66,7 @@ const recordSchemas = {
     name: v.pipe(
       v.string('must be a string'),
       v.trim(),
-      v.nonEmpty('must not be empty'),
+      v.check(name => name !== '', 'must not be empty'),
       createTextSchema(MAX_NAME_LENGTH),
     ),
     birthYear: allowNull(createIntegerSchema(1900, 9999)),

@@ -45,3 +45,12 @@ export const buildVisit = (fields = {}) =>
 
 export const buildWeight = (fields = {}) =>
   buildEntry({grams: 4200, ...fields});
+
+/** `count` visits, one every 4 hours back from the default time. */
+export const buildVisits = (count, getFields) =>
+  Array.from({length: count}, (_, index) =>
+    buildVisit({
+      at: Date.parse(DEFAULT_TIME) - index * 4 * 3_600_000,
+      ...getFields(index),
+    }),
+  );

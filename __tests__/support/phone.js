@@ -5,7 +5,7 @@ import {createFakeBackend} from '../../dev/fakes/fakeBackend';
 import {createFakeServices} from '../../dev/fakes/fakeServices';
 import {saveCats} from '../../src/store/cats/catThunks';
 import {createStore} from '../../src/store/createStore';
-import {saveEntries} from '../../src/store/entries/entryThunks';
+import {mergeEntries} from '../../src/store/entries/mergeEntries';
 import {openStorage} from '../../src/store/storage/loadThunks';
 import {flushWrites} from '../../src/store/storage/writeThunks';
 import {subscribeToDevice} from '../../src/store/subscribeToDevice';
@@ -14,7 +14,11 @@ const readFontAsset = fileName =>
   readFile(`src/assets/fonts/${fileName}`, 'base64');
 
 const stopFunctions = [];
-afterEach(() => stopFunctions.splice(0).forEach(stopStore => stopStore()));
+
+export const stopAllStores = () =>
+  stopFunctions.splice(0).forEach(stopStore => stopStore());
+
+afterEach(stopAllStores);
 
 /** Resolves once the store's listeners have finished their work on the fakes. */
 export const flushPromises = () => waitForMacrotask();
@@ -52,7 +56,7 @@ export const createPhone = async ({
     const store = createStore(services);
     await store.dispatch(openStorage());
     store.dispatch(saveCats(cats));
-    await store.dispatch(saveEntries(entries));
+    store.dispatch(mergeEntries(entries, 'restore'));
     await store.dispatch(flushWrites());
     await flushPromises();
   }
@@ -70,6 +74,7 @@ export const startStore = async services => {
   return {
     services,
     store,
+    stop: stopStore,
     select: (selector, ...parameters) =>
       selector(store.getState(), ...parameters),
     /** Dispatches `action`, and resolves to its result after its side effects. */
@@ -87,3 +92,12 @@ export const startStore = async services => {
 
 export const startPhone = async options =>
   startStore(await createPhone(options));
+
+/** A promise that the test settles by calling its `resolve`. */
+export const createDeferred = () => {
+  const deferred = {};
+  deferred.promise = new Promise(resolve => {
+    deferred.resolve = resolve;
+  });
+  return deferred;
+};

@@ -1,4 +1,6 @@
 import {act, render, screen, userEvent} from '@testing-library/react-native';
+import {setTimeout as waitForTimeout} from 'node:timers/promises';
+import {NativeModules} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {App} from '../../App';
 import {FakeDateTimePicker} from '../../dev/fakes/FakeDateTimePicker';
@@ -13,6 +15,13 @@ const WINDOW_METRICS = {
 // Longer than a screen transition and than a new sheet's double-tap guard.
 const SETTLE_DURATION_MS = 400;
 
+// As on a phone, a native animation reports its final value. Without that, a
+// sheet that fades in would stay transparent.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
+  (animationId, nodeTag, {toValue}, onEnd) =>
+    setTimeout(() => onEnd({finished: true, value: toValue})),
+);
+
 /** Runs `change`, then renders what follows from it. */
 export const actAndFlush = change =>
   act(async () => {
@@ -24,8 +33,18 @@ export const actAndFlush = change =>
 export const advanceTimers = durationMs =>
   actAndFlush(() => jest.advanceTimersByTimeAsync(durationMs));
 
+// A query by name also matches a labelled row that merely contains the text.
+const getControl = (role, name) => {
+  const exactMatches = screen
+    .queryAllByRole(role, {name})
+    .filter(({props}) => (props.accessibilityLabel ?? name) === name);
+  return exactMatches.length === 1
+    ? exactMatches[0]
+    : screen.getByRole(role, {name});
+};
+
 export const press = async (name, role = 'button') => {
-  await userEvent.press(screen.getByRole(role, {name}));
+  await userEvent.press(getControl(role, name));
   await advanceTimers(0);
   await advanceTimers(SETTLE_DURATION_MS);
 };
@@ -72,3 +91,33 @@ export const launchApp = async services => {
 
 /** Takes the options of `createPhone`. */
 export const renderApp = async options => launchApp(await createPhone(options));
+
+/** Retries `assertion` in real time, for work that a real server does. */
+export const waitUntil = async (assertion, remainingAttempts = 600) => {
+  try {
+    await assertion();
+  } catch (error) {
+    if (remainingAttempts === 0) {
+      throw error;
+    }
+    await actAndFlush(() => waitForTimeout(50));
+    await waitUntil(assertion, remainingAttempts - 1);
+  }
+};
+
+/** Sets the time of the open entry sheet, given as '2027-03-30 18:42'. */
+export const pickTime = async text => {
+  await press(/^Time: /);
+  await fillField('Date and time', text);
+  await press('Done');
+};
+
+/** Completes the Sign in screen. `server` is a fake backend or a real server. */
+export const completeSignIn = async (server, email) => {
+  await fillField('Email', email);
+  await press('Send code');
+  await waitUntil(() => screen.getByLabelText('Code'));
+  await fillField('Code', await server.readCode(email));
+  await press('Sign in');
+  await waitUntil(() => expect(screen.queryByLabelText('Code')).toBeNull());
+};
