@@ -8,6 +8,9 @@ import {Touchable} from '../common/Touchable';
 import {ShadeGlyph} from './ShadeGlyph';
 import {SHADE_TEXT_TONES, shadeStyles} from './shades';
 
+// The largest scale at which two digits fit inside the outlined cell at 320 dp.
+const MAX_FONT_SCALE = 1.8;
+
 export const DayCell = ({heatmapDay, isToday, onPress}) => {
   const {t} = useTranslation();
   const {formatLongDay} = useFormatter();
@@ -22,7 +25,10 @@ export const DayCell = ({heatmapDay, isToday, onPress}) => {
       onPress={onPress}
       style={styles.target}>
       <View style={[styles.cell, shadeStyles[shade], isToday && styles.today]}>
-        <AppText variant="smallLabel" tone={SHADE_TEXT_TONES[shade]}>
+        <AppText
+          variant="smallLabel"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          tone={SHADE_TEXT_TONES[shade]}>
           {new Date(day * DAY_MS).getUTCDate()}
         </AppText>
         <ShadeGlyph shade={shade} />

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import Svg, {Circle, Polyline} from 'react-native-svg';
 import {theme} from '../../styles/theme';
 
-const WIDTH = 112;
+const WIDTH = 88;
 const HEIGHT = 40;
 const DOT_RADIUS = 4;
 // The y axis spans at least 5% of the weight, so measurement noise looks flat.

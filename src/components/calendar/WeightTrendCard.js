@@ -54,8 +54,8 @@ export const WeightTrendCard = ({trend, lastDay}) => {
   const lastWeight = weights[weights.length - 1];
   return (
     <Card>
-      <Row isSpread>
-        <View style={[styles.text, styles.summary]}>
+      <Row isSpread wraps>
+        <View style={styles.text}>
           <AppText role="heading" variant="label">
             {t('weightTrend.title', {weight: formatWeight(lastWeight.grams)})}
           </AppText>
@@ -76,5 +76,4 @@ export const WeightTrendCard = ({trend, lastDay}) => {
 
 const styles = StyleSheet.create({
   text: {gap: 2},
-  summary: {flex: 1},
 });

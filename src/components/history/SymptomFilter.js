@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
   chips: {
     gap: theme.spacing.small,
     paddingHorizontal: theme.spacing.screen,
+    paddingTop: theme.spacing.tiny,
     paddingBottom: theme.spacing.medium,
   },
   chip: {flexGrow: 0, paddingHorizontal: theme.spacing.medium},

@@ -36,7 +36,8 @@ export const weightTrend = {
   down: 'Down {{change}} since {{date}}',
   steady: 'Same as on {{date}}',
   lastWeighed: 'Weighed on {{date}}',
-  empty: 'None logged from {{firstDate}} to {{lastDate}}. Add one from Home.',
+  empty:
+    'None logged from {{firstDate}} to {{lastDate}}. Tap a day to add one.',
 };
 
 export const dayDetail = {
