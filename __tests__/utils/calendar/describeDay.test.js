@@ -1,0 +1,57 @@
+import {describeDay} from '../../../src/utils/calendar/describeDay';
+import {createFormatter} from '../../../src/utils/formatter';
+import {buildVisit, parseDay} from '../../support/buildRecords';
+
+const today = parseDay('2027-03-30');
+const formatter = createFormatter(
+  {uses24HourClock: true, decimalSeparator: ','},
+  today,
+);
+
+const listSentences = (heatmapDay, isPaid = true) =>
+  describeDay(
+    {day: today, ...heatmapDay},
+    {catName: 'Tabby', formatter, isPaid, today},
+  );
+
+test('a green today is described as unfinished', () => {
+  expect(
+    listSentences({shade: 'green', peeCount: 1, usualPeeCount: 2.5}),
+  ).toEqual([
+    'No warning signs so far. The day is not over.',
+    '1 pee, against Tabby’s usual 2,5.',
+  ]);
+});
+
+test('a repeated symptom gives its count and first time', () => {
+  const visits = [
+    buildVisit({at: '2027-03-30T06:05:00Z'}),
+    buildVisit({at: '2027-03-30T09:00:00Z'}),
+  ];
+  const reasons = [{type: 'symptom', symptom: 'vomit', visits}];
+
+  expect(listSentences({shade: 'amber', reasons})).toEqual([
+    'Vomit was logged 2 times, first at 06:05.',
+  ]);
+});
+
+describe('an anomaly', () => {
+  const anomaly = {
+    type: 'freq_rise',
+    onsetDay: parseDay('2027-03-28'),
+    figures: {peesPerDay: 6, usualPeesPerDay: 2},
+  };
+  const heatmapDay = {shade: 'red', reasons: [{type: 'anomaly', anomaly}]};
+
+  test('includes its figures on the paid tier', () => {
+    expect(listSentences(heatmapDay)).toEqual([
+      'Alert: Tabby is peeing more often. 6 pees a day logged since Mar 28, up from the usual 2.',
+    ]);
+  });
+
+  test('has only its title on the free tier', () => {
+    expect(listSentences(heatmapDay, false)).toEqual([
+      'Alert: Tabby is peeing more often.',
+    ]);
+  });
+});
