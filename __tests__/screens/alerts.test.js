@@ -103,13 +103,16 @@ test('new blood after a dismissal shows the banner with the episode’s onset', 
   ).toBeVisible();
 });
 
-test('the banner is announced to screen readers', async () => {
+test('screen readers get the straining card and then the banner in one announcement', async () => {
   AccessibilityInfo.announceForAccessibility.mockClear();
 
-  await renderPaidApp([tabbyBlood]);
+  await renderPaidApp([
+    tabbyBlood,
+    buildVisit({catId: miso.id, kind: 'attempt'}),
+  ]);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Blood logged for Tabby. Please book a vet visit today.',
+    'Miso may be straining to pee. A cat that cannot pee needs emergency care. Call a vet now. Blood logged for Tabby. Please book a vet visit today.',
   );
 });
 

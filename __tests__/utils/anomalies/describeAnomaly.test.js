@@ -75,7 +75,7 @@ test.each([
       onset: {at: Date.parse('2027-03-28T21:00:00Z'), utcOffsetMinutes: 60},
     },
     'Tabby may be straining to pee',
-    '2 tries with nothing coming out and 1 low-volume pee logged since Mar 28 at 10:00 PM.',
+    'Logged since Mar 28 at 10:00 PM: 2 tries with nothing coming out and 1 low-volume pee.',
   ],
 ])('it describes %s with %j', (type, figures, title, finding) => {
   expect(describeFigures(type, figures)).toEqual({title, finding});

@@ -3,7 +3,6 @@ import Siren from 'lucide-react-native/icons/siren';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormatter} from '../../hooks/useFormatter';
 import {describeAlert} from '../../utils/anomalies/describeAlert';
 import {Banner} from '../common/Banner';
@@ -22,11 +21,7 @@ const ICONS = {
 
 export const AlertCard = ({alert, onDismiss, children}) => {
   const formatter = useFormatter();
-  const {severity, title, message, announcement} = describeAlert(
-    alert,
-    formatter,
-  );
-  useAnnouncement(announcement);
+  const {severity, title, message} = describeAlert(alert, formatter);
   return (
     <Banner
       severity={severity}

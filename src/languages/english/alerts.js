@@ -12,7 +12,7 @@ export const alerts = {
     gradual_rise: '{{name}} is peeing more than a few months ago',
   },
   findings: {
-    straining: '{{entries}} logged since {{date}} at {{time}}.',
+    straining: 'Logged since {{date}} at {{time}}: {{entries}}.',
     no_pee:
       'No pee logged in the {{hours}} hours after the last one on {{date}}.',
     blood_one: '{{signs}} logged once, on {{date}}.',
