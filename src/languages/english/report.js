@@ -88,7 +88,7 @@ export const report = {
     previousLine_other:
       'Dashed line: average of the {{dayCount}} days before ({{count}} days logged).',
     periodBars: 'Each bar averages the logged days of a {{count}}-day period.',
-    unloggedMarks: 'Dots: nothing logged.',
+    unloggedMarks: 'Dots: no visit logged.',
     unfinishedDay: '{{date}} was not over, so it is in no average.',
   },
   poops: {title: 'Poops', last: 'Last on {{date}}'},

@@ -33,6 +33,7 @@ export const drawTableHead = (pdf, columns, y) => {
 /** Continues a table at `y`, and repeats its title and head on each new page. */
 export const drawTableRows = (pdf, {title, columns}, rows, y) => {
   const keys = Object.keys(columns);
+  const isLastColumn = column => column.index === keys.length - 1;
   const buildCells = row =>
     keys.map(key => ({
       content: row[key] ? toPrintableText(row[key]) : '',
@@ -59,10 +60,12 @@ export const drawTableRows = (pdf, {title, columns}, rows, y) => {
       }
     },
     // Most cells are empty, and skipping them saves time and bytes.
-    willDrawCell: ({cell}) =>
-      Boolean(cell.raw.content || cell.styles.fillColor),
+    willDrawCell: ({cell, column}) =>
+      cell.raw.content !== '' ||
+      isLastColumn(column) ||
+      Boolean(cell.styles.fillColor),
     didDrawCell: ({cell, column}) => {
-      if (column.index === keys.length - 1) {
+      if (isLastColumn(column)) {
         // Inside this row, or the next row's shading would cover it.
         drawRule(pdf, {y: cell.y + cell.height - 0.5});
       }
