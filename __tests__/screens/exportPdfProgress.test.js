@@ -1,0 +1,88 @@
+import {screen} from '@testing-library/react-native';
+import {buildCat, buildVisit} from '../support/buildRecords';
+import {createDeferred, createPhone} from '../support/phone';
+import {
+  actAndFlush,
+  advanceTimers,
+  launchApp,
+  openTab,
+  press,
+} from '../support/renderApp';
+
+const tabby = buildCat({name: 'Tabby'});
+
+const createPaidPhone = () =>
+  createPhone({
+    now: '2027-03-30T12:00:00Z',
+    tier: 'paid',
+    cats: [tabby],
+    entries: ['2026-06-10T08:00:00Z', '2027-03-30T08:00:00Z'].map(at =>
+      buildVisit({catId: tabby.id, at, color: 'dark'}),
+    ),
+  });
+
+const openExport = async services => {
+  await launchApp(services);
+  await openTab('Calendar');
+  await press('Export PDF');
+};
+
+/** Starts an export that waits for its fonts until `finishExport` is called. */
+const startPausedExport = async () => {
+  const services = await createPaidPhone();
+  const font = await services.fileSystem.readFontAsset('NotoSans-Regular.ttf');
+  const fontRead = createDeferred();
+  services.fileSystem.readFontAsset = () => fontRead.promise;
+  await openExport(services);
+  await press('Share PDF');
+  const finishExport = () => {
+    fontRead.resolve(font);
+    return advanceTimers(1000);
+  };
+  return {services, finishExport};
+};
+
+test('nothing can be shared until the older months are loaded', async () => {
+  const services = await createPaidPhone();
+  const {getMany} = services.storage;
+  const oldMonthRead = createDeferred();
+  services.storage.getMany = async keys => {
+    if (keys.includes(`entries/${tabby.id}/2026-06`)) {
+      await oldMonthRead.promise;
+    }
+    return getMany(keys);
+  };
+
+  await openExport(services);
+  expect(
+    screen.getByRole('progressbar', {name: 'Loading older logs'}),
+  ).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Share PDF'})).toBeDisabled();
+
+  await actAndFlush(oldMonthRead.resolve);
+  expect(
+    screen.getByText(/Before this range: Once, Jun 10, 2026/),
+  ).toBeVisible();
+});
+
+test('an export shows progress, and a second tap starts no second one', async () => {
+  const {services, finishExport} = await startPausedExport();
+  expect(
+    screen.getByRole('progressbar', {name: 'Making the PDF'}),
+  ).toBeVisible();
+
+  await press('Share PDF');
+  await finishExport();
+
+  expect(services.shareSheet.sharedFiles).toHaveLength(1);
+});
+
+test('going back cancels the export', async () => {
+  const {services, finishExport} = await startPausedExport();
+
+  await press('Back');
+  await finishExport();
+
+  expect(services.fileSystem.files.size).toBe(0);
+  expect(services.shareSheet.sharedFiles).toEqual([]);
+});
