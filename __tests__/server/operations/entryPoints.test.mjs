@@ -17,7 +17,6 @@ const createScenario = async context => {
     servers.push(
       spawnServer(script, {
         ...environment.variables,
-        LOG_LEVEL: '',
         ...variables,
       }),
     );

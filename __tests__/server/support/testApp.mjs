@@ -19,7 +19,11 @@ export const createTestApp = async (variables = {}) => {
       };
     },
   };
-  const settings = readSettings({...environment.variables, ...variables});
+  const settings = readSettings({
+    ...environment.variables,
+    LOG_LEVEL: 'silent',
+    ...variables,
+  });
   const apps = [];
 
   /** Another instance on the same database, as a second process would be. */

@@ -63,7 +63,6 @@ export const createTestEnvironment = async (
       PHOTO_DIRECTORY: photoDirectory,
       PHOTO_MASTER_KEY: randomBytes(32).toString('hex'),
       PORT: '0',
-      LOG_LEVEL: 'silent',
     },
     smtp,
     readCode,
