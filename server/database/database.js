@@ -45,6 +45,8 @@ export const createDatabase = ({databaseUrl, onConnectionError}) => {
     types,
   });
   pool.on('error', onConnectionError);
+  // The pool listens only to idle clients, and an unheard error ends the process.
+  pool.on('connect', client => client.on('error', onConnectionError));
 
   /** Commits if `runQueries(transaction)` resolves, and rolls back otherwise. */
   const runTransaction = async runQueries => {
@@ -53,8 +55,6 @@ export const createDatabase = ({databaseUrl, onConnectionError}) => {
     });
     const query = (text, values) => runQuery(client, text, values);
     let rollbackError;
-    // The pool listens for errors only while a client is idle.
-    client.on('error', onConnectionError);
     try {
       await query('BEGIN');
       const result = await runQueries({query});
@@ -66,7 +66,6 @@ export const createDatabase = ({databaseUrl, onConnectionError}) => {
       });
       throw error;
     } finally {
-      client.off('error', onConnectionError);
       client.release(rollbackError);
     }
   };
