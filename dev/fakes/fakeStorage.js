@@ -5,6 +5,10 @@ const countUtf8Bytes = text =>
   text.replace(/[\u0080-\uffff]/g, unit => (unit < '\u0800' ? '..' : '...'))
     .length;
 
+// A UTF-16 unit takes at most 3 bytes.
+const isTooLarge = text =>
+  text.length * 3 > MAX_VALUE_BYTES && countUtf8Bytes(text) > MAX_VALUE_BYTES;
+
 export const createFakeStorage = () => {
   const values = new Map();
   return {
@@ -14,10 +18,9 @@ export const createFakeStorage = () => {
     setMany: async valuesByKey => {
       const entries = Object.entries(valuesByKey);
       for (const [key, value] of entries) {
-        const byteCount = countUtf8Bytes(value);
-        if (byteCount > MAX_VALUE_BYTES) {
+        if (isTooLarge(value)) {
           throw new Error(
-            `value of key "${key}" must have at most ${MAX_VALUE_BYTES} bytes, received ${byteCount}`,
+            `value of key "${key}" must have at most ${MAX_VALUE_BYTES} bytes, received ${countUtf8Bytes(value)}`,
           );
         }
       }

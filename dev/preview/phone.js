@@ -4,6 +4,7 @@ import {saveCats} from '../../src/store/cats/catThunks.js';
 import {createStore} from '../../src/store/createStore.js';
 import {saveEntries} from '../../src/store/entries/entryThunks.js';
 import {openStorage} from '../../src/store/storage/loadThunks.js';
+import {flushWrites} from '../../src/store/storage/writeThunks.js';
 import {generateSampleHousehold} from '../sampleHousehold.js';
 import {openBrowserServices} from './browserServices.js';
 import {phoneNumber, readSetting, writeSetting} from './settings.js';
@@ -34,6 +35,7 @@ const createControls = (store, services) => {
       await store.dispatch(openStorage());
       store.dispatch(saveCats(cats));
       await store.dispatch(saveEntries(entries));
+      await store.dispatch(flushWrites());
     },
     advanceClock: durationMs => {
       const offsetMs = readSetting('clockOffsetMs') ?? 0;

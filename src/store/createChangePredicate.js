@@ -8,5 +8,6 @@ export const createChangePredicate =
   (...selectors) =>
   (action, state, previousState) =>
     storageOpened.match(action) ||
-    (selectIsStorageOpen(state) &&
+    (state !== previousState &&
+      selectIsStorageOpen(state) &&
       selectors.some(selector => selector(state) !== selector(previousState)));

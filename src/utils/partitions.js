@@ -7,6 +7,12 @@ export const getCatKey = catId => catId ?? UNKNOWN_CAT_KEY;
 
 export const getMonth = at => new Date(at).toISOString().slice(0, 7);
 
+/** The first instant after `month`. */
+export const getMonthEnd = month => {
+  const [year, monthNumber] = month.split('-').map(Number);
+  return Date.UTC(year, monthNumber);
+};
+
 export const getPartitionKey = entry =>
   `${getCatKey(entry.catId)}/${getMonth(entry.at)}`;
 
@@ -14,6 +20,13 @@ export const parsePartitionKey = partitionKey => {
   const [catKey, month] = partitionKey.split('/');
   return {catKey, month};
 };
+
+/** Of one cat's partitions by month, those in the inclusive range, in time order. */
+export const listPartitionsBetween = (catPartitions, firstMonth, lastMonth) =>
+  Object.keys(catPartitions)
+    .filter(month => month >= firstMonth && month <= lastMonth)
+    .sort()
+    .map(month => catPartitions[month]);
 
 // The id breaks ties, so that every phone lists entries in the same order.
 export const compareEntries = (first, second) =>

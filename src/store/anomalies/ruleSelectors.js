@@ -1,9 +1,12 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import moment from 'moment';
 import {WEIGHT_WINDOW_MS} from '../../utils/anomalies/weightRule';
 import {listDecidableTypes, listFindings} from '../../utils/anomalyRules';
 import {isVisit, isWeight, MAX_FUTURE_MS} from '../../utils/entries';
-import {getMonth} from '../../utils/partitions';
+import {
+  getMonth,
+  getMonthEnd,
+  listPartitionsBetween,
+} from '../../utils/partitions';
 import {DAY_MS} from '../../utils/time';
 import {selectCat} from '../cats/catsSlice';
 import {selectIsPaid} from '../entitlement/tierSelectors';
@@ -22,10 +25,11 @@ const splitPartition = weakMapMemoize(partition => {
 
 const joinPartitions = weakMapMemoize(
   (catPartitions, firstMonth, lastMonth) => {
-    const months = Object.keys(catPartitions)
-      .filter(month => month >= firstMonth && month <= lastMonth)
-      .sort()
-      .map(month => splitPartition(catPartitions[month]));
+    const months = listPartitionsBetween(
+      catPartitions,
+      firstMonth,
+      lastMonth,
+    ).map(partition => splitPartition(partition));
     return {
       visits: [].concat(...months.map(month => month.visits)),
       weights: [].concat(...months.map(month => month.weights)),
@@ -55,7 +59,7 @@ const selectLoadedDayCount = (state, catId, now) => {
     ...selectUnreadableKeys(state).filter(isCatRow),
   ].filter(Boolean);
   const monthEndTimes = missingKeys.map(rowKey =>
-    moment.utc(parseRowKey(rowKey).month).add(1, 'month').valueOf(),
+    getMonthEnd(parseRowKey(rowKey).month),
   );
   return Math.max(0, now - Math.max(...monthEndTimes)) / DAY_MS;
 };

@@ -1,5 +1,5 @@
 import {MAX_BACKUP_BYTES} from '../../utils/backup/backupFormat';
-import {groupEntries} from '../../utils/backup/groupEntries';
+import {groupBy} from '../../utils/groupBy';
 import {parseBackup} from '../../utils/backup/parseBackup';
 import {isNewer} from '../../utils/merge';
 import {getPartitionKey} from '../../utils/partitions';
@@ -40,7 +40,7 @@ const mergeCats = backupCats => (dispatch, getState) => {
 // Merging whole partitions rebuilds and writes each one once, whatever the
 // file's order. The newest go first, since timers and notifications read them.
 const listPartitions = ({visits, weights}) =>
-  [...groupEntries(visits.concat(weights), getPartitionKey).values()].sort(
+  [...groupBy(visits.concat(weights), getPartitionKey).values()].sort(
     ([first], [second]) => second.at - first.at,
   );
 

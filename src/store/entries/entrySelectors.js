@@ -1,6 +1,11 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {isInFuture} from '../../utils/entries';
-import {getCatKey, getMonth, parsePartitionKey} from '../../utils/partitions';
+import {
+  getCatKey,
+  getMonth,
+  listPartitionsBetween,
+  parsePartitionKey,
+} from '../../utils/partitions';
 import {DAY_MS, getEntryDay} from '../../utils/time';
 import {selectNow} from '../runtime/runtimeSlice';
 
@@ -37,10 +42,9 @@ const filterDays = weakMapMemoize((catPartitions, firstDay, lastDay) => {
     const day = getEntryDay(entry);
     return !entry.deleted && day >= firstDay && day <= lastDay;
   };
-  return Object.keys(catPartitions)
-    .filter(month => month >= firstMonth && month <= lastMonth)
-    .sort()
-    .flatMap(month => catPartitions[month].filter(isInRange));
+  return listPartitionsBetween(catPartitions, firstMonth, lastMonth).flatMap(
+    partition => partition.filter(isInRange),
+  );
 });
 
 export const selectAllPartitions = state => state.entries;

@@ -1,3 +1,4 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {selectActiveCats} from '../cats/catsSlice';
 import {createChangePredicate} from '../createChangePredicate';
 import {selectSoleWritableCat} from '../entitlement/tierSelectors';
@@ -13,10 +14,9 @@ import {
 } from './notificationThunks';
 
 // This also changes when the time of an entry from a fast clock arrives.
-const selectLastPeeTimes = state =>
-  selectTimers(state)
-    .map(timer => timer.lastPeeAt)
-    .join();
+const selectLastPeeTimes = createSelector([selectTimers], timers =>
+  timers.map(timer => timer.lastPeeAt).join(),
+);
 
 // Every path to a first cat passes the Onboarding line that gives the reason.
 const askWithFirstCat = async (action, {dispatch, getState}) => {

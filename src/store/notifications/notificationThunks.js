@@ -6,7 +6,7 @@ import {
   permissionRead,
   selectAreNotificationsAllowed,
   selectHasAskedPermission,
-  selectScheduledTimes,
+  selectLastScheduled,
 } from './notificationsSlice';
 import {selectPeeNotifications} from './selectPeeNotifications';
 
@@ -40,7 +40,7 @@ const selectIsStillValid = (state, catId, notification) => {
   // Android can deliver late, so cancelling would drop a warning that is due.
   return (
     Boolean(notification) &&
-    notification.at === selectScheduledTimes(state)[catId]
+    notification.at === selectLastScheduled(state, catId)?.at
   );
 };
 
@@ -67,8 +67,11 @@ export const reconcileNotifications =
           await notifications.cancelScheduled(catId);
         }
       }
+      const needsScheduling = notification =>
+        !pendingIds.includes(notification.id) ||
+        notification !== selectLastScheduled(state, notification.id);
       await Promise.all(
-        upcoming.map(async notification => {
+        upcoming.filter(needsScheduling).map(async notification => {
           await notifications.dismissDisplayed(notification.id);
           await notifications.schedule(notification);
           dispatch(notificationScheduled(notification));

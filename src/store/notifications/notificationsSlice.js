@@ -5,8 +5,8 @@ export const notificationsSlice = createSlice({
   initialState: {
     isAllowed: false,
     hasAskedPermission: false,
-    // By cat id, the time for which a pee notification was last scheduled.
-    scheduledTimes: {},
+    // By cat id, the pee notification that was last scheduled.
+    lastScheduled: {},
   },
   reducers: {
     permissionRead: (state, {payload: permission}) => {
@@ -16,8 +16,8 @@ export const notificationsSlice = createSlice({
       state.isAllowed = permission === 'granted';
       state.hasAskedPermission = true;
     },
-    notificationScheduled: (state, {payload: {id, at}}) => {
-      state.scheduledTimes[id] = at;
+    notificationScheduled: (state, {payload: notification}) => {
+      state.lastScheduled[notification.id] = notification;
     },
   },
 });
@@ -29,4 +29,5 @@ export const selectAreNotificationsAllowed = state =>
   state.notifications.isAllowed;
 export const selectHasAskedPermission = state =>
   state.notifications.hasAskedPermission;
-export const selectScheduledTimes = state => state.notifications.scheduledTimes;
+export const selectLastScheduled = (state, catId) =>
+  state.notifications.lastScheduled[catId];

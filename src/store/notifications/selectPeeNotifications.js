@@ -1,3 +1,4 @@
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {t} from '../../languages/i18n';
 import {isPee} from '../../utils/entries';
 import {getEpochDay, HOUR_MS} from '../../utils/time';
@@ -9,32 +10,33 @@ import {selectFormatter, selectUtcOffsetMinutes} from '../runtime/runtimeSlice';
 import {selectLastSyncAt} from '../settings/settingsSlice';
 
 // Background sync is best effort, so another member may have logged since.
-const selectBody = (state, cat) => {
-  const lastSyncAt = selectLastSyncAt(state);
-  if (cat.householdId === null || lastSyncAt === null) {
-    return t('notification.body');
-  }
-  const {formatDay, formatTime} = selectFormatter(state);
-  const utcOffsetMinutes = selectUtcOffsetMinutes(state);
-  return t('notification.sharedBody', {
-    date: formatDay(getEpochDay(lastSyncAt, utcOffsetMinutes)),
-    time: formatTime({at: lastSyncAt, utcOffsetMinutes}),
-  });
-};
+const selectSharedBody = createSelector(
+  [selectLastSyncAt, selectUtcOffsetMinutes, selectFormatter],
+  (at, utcOffsetMinutes, {formatDay, formatTime}) =>
+    at === null
+      ? null
+      : t('notification.sharedBody', {
+          date: formatDay(getEpochDay(at, utcOffsetMinutes)),
+          time: formatTime({at, utcOffsetMinutes}),
+        }),
+);
+
+// An unchanged notification is the same object, and is not scheduled again.
+const buildNotification = weakMapMemoize(
+  (cat, lastPee, isReadOnly, sharedBody) => ({
+    id: cat.id,
+    at: lastPee.at + OVERDUE_HOURS * HOUR_MS,
+    title: t('notification.title', {name: cat.name}),
+    body: sharedBody ?? t('notification.body'),
+    actionTitle: isReadOnly ? null : t('notification.logPee'),
+  }),
+);
 
 const selectPeeNotification = (state, cat) => {
   const lastPee = selectLatestEntry(state, cat.id, isPee);
-  return (
-    lastPee && {
-      id: cat.id,
-      at: lastPee.at + OVERDUE_HOURS * HOUR_MS,
-      title: t('notification.title', {name: cat.name}),
-      body: selectBody(state, cat),
-      actionTitle: selectIsCatReadOnly(state, cat.id)
-        ? null
-        : t('notification.logPee'),
-    }
-  );
+  const isReadOnly = selectIsCatReadOnly(state, cat.id);
+  const sharedBody = cat.householdId ? selectSharedBody(state) : null;
+  return lastPee && buildNotification(cat, lastPee, isReadOnly, sharedBody);
 };
 
 /** Each active cat's pee notification, past ones included, earliest first. */

@@ -1,3 +1,5 @@
+import {groupBy} from '../../utils/groupBy';
+
 // A partition is stored under `entries/<catKey>/<YYYY-MM>`. While that row is
 // unreadable it is left alone, and writes go to the same key followed by `/1`,
 // `/2` and so on. Loading merges whichever rows it can read.
@@ -10,12 +12,16 @@ export const parseRowKey = rowKey => {
 };
 
 /** The keys of entry rows among `allKeys`, newest month first. */
-export const listRowKeys = allKeys =>
-  allKeys
-    .filter(key => key.startsWith(KEY_PREFIX))
-    .map(key => ({key, month: parseRowKey(key).month}))
-    .sort((first, second) => (first.month < second.month ? 1 : -1))
-    .map(({key}) => key);
+export const listRowKeys = allKeys => {
+  const keysByMonth = groupBy(
+    allKeys.filter(key => key.startsWith(KEY_PREFIX)),
+    key => parseRowKey(key).month,
+  );
+  return [...keysByMonth.keys()]
+    .sort()
+    .reverse()
+    .flatMap(month => keysByMonth.get(month));
+};
 
 export const getWritableRowKey = (partitionKey, unreadableKeys) => {
   const baseKey = KEY_PREFIX + partitionKey;
@@ -39,12 +45,12 @@ const parseRow = (rowKey, text) => {
   return entries;
 };
 
-/** Resolves to one `{rowKey, entries}` or `{rowKey, error}` for each key. */
+/** Resolves to one `{partitionKey, entries}` or `{rowKey, error}` for each key. */
 export const readRows = async (storage, rowKeys) => {
   try {
     const texts = await storage.getMany(rowKeys);
     return rowKeys.map(rowKey => ({
-      rowKey,
+      partitionKey: parseRowKey(rowKey).partitionKey,
       entries: parseRow(rowKey, texts[rowKey]),
     }));
   } catch (error) {

@@ -1,8 +1,6 @@
 import moment from 'moment';
-import {isNewer} from '../../utils/merge';
 import {getMonth} from '../../utils/partitions';
-import {entriesLoaded} from '../entries/entriesSlice';
-import {indexEntries} from '../entries/indexEntries';
+import {loadPartitions} from '../entries/loadPartitions';
 import {readDeviceState} from '../runtime/runtimeThunks';
 import {listRowKeys, parseRowKey, readRows} from './entryRows';
 import {
@@ -29,9 +27,7 @@ const loadRows =
   async (dispatch, getState, {storage}) => {
     const rows = await readRows(storage, rowKeys);
     const failedKeys = rows.filter(row => row.error).map(row => row.rowKey);
-    const entries = rows.flatMap(row => row.entries ?? []);
-    const {partitions} = dispatch(indexEntries(entries, isNewer));
-    dispatch(entriesLoaded({partitions}));
+    dispatch(loadPartitions(rows.filter(row => !row.error)));
     dispatch(rowsRead({rowKeys, failedKeys}));
   };
 
@@ -45,14 +41,15 @@ const readRecentData =
       moment.utc(clock.getNow()).subtract(1, 'month').valueOf(),
     );
     const rowKeys = listRowKeys(allKeys);
-    const recentKeys = rowKeys.filter(
-      rowKey => parseRowKey(rowKey).month >= previousMonth,
+    const firstOldIndex = rowKeys.findIndex(
+      rowKey => parseRowKey(rowKey).month < previousMonth,
     );
-    await dispatch(loadRows(recentKeys));
+    const recentCount = firstOldIndex === -1 ? rowKeys.length : firstOldIndex;
+    await dispatch(loadRows(rowKeys.slice(0, recentCount)));
     await rehydrateSlices(persistor);
     dispatch(
       storageOpened({
-        unloadedKeys: rowKeys.slice(recentKeys.length),
+        unloadedKeys: rowKeys.slice(recentCount),
         isFirstLaunch: allKeys.length === 0,
       }),
     );

@@ -1,4 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, freeze} from '@reduxjs/toolkit';
 
 export const storageSlice = createSlice({
   name: 'storage',
@@ -16,7 +16,7 @@ export const storageSlice = createSlice({
     },
     storageOpened: (state, {payload: {unloadedKeys}}) => {
       state.status = 'open';
-      state.unloadedKeys = unloadedKeys;
+      state.unloadedKeys = freeze(unloadedKeys);
     },
     storageOpenFailed: (state, {payload: errorCode}) => {
       state.status = errorCode === 'FORMAT_TOO_NEW' ? 'tooNew' : 'unreadable';

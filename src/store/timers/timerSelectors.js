@@ -1,4 +1,4 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {isPee, isPeeOrPoop, isPoop} from '../../utils/entries';
 import {chooseTiles, getTimerState} from '../../utils/timer';
 import {selectActiveCats} from '../cats/catsSlice';
@@ -7,7 +7,7 @@ import {findLatestEntry, selectAllPartitions} from '../entries/entrySelectors';
 import {selectNow} from '../runtime/runtimeSlice';
 import {selectTileCatIds} from '../settings/settingsSlice';
 
-const buildTimer = (catPartitions, now) => {
+const buildTimer = weakMapMemoize((catPartitions, now) => {
   const findLastTime = predicate =>
     findLatestEntry(catPartitions, predicate, now)?.at ?? null;
   const lastVisitAt = findLastTime(isPeeOrPoop);
@@ -17,7 +17,7 @@ const buildTimer = (catPartitions, now) => {
     lastPeeAt: findLastTime(isPee),
     lastPoopAt: findLastTime(isPoop),
   };
-};
+});
 
 /** One timer for each active cat. A read-only cat's timer is never red. */
 export const selectTimers = createSelector(

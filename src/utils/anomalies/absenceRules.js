@@ -5,7 +5,7 @@ import {
   coversEachPeriod,
   RECENT_MS,
   sliceByTime,
-  sliceFromDay,
+  sliceByDays,
 } from './timeWindows';
 
 const POOP_BASELINE_DAYS = 30;
@@ -27,7 +27,7 @@ const isPoopLoggedRegularly = (visits, lastPoopDay) => {
   const countDays = entries =>
     new Set(entries.map(getEntryDay).filter(isBaselineDay)).size;
 
-  const comparedVisits = sliceFromDay(visits, firstDay);
+  const comparedVisits = sliceByDays(visits, firstDay);
   const loggedDayCount = countDays(comparedVisits);
   const poopDayCount = countDays(comparedVisits.filter(isPoop));
   return (

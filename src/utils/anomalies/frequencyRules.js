@@ -6,7 +6,7 @@ import {
   RECENT_DAYS,
   RECENT_MS,
   sliceByTime,
-  sliceFromDay,
+  sliceByDays,
 } from './timeWindows';
 
 const BASELINE = {fromDaysAgo: 14, toDaysAgo: 1, minLoggedDays: 7};
@@ -68,7 +68,7 @@ const detectRecentChange = ({visits, now, utcOffsetMinutes}, isChange) => {
     getEpochDay(now - RECENT_MS, utcOffsetMinutes),
     ...new Set(recentVisits.map(getEntryDay)),
   );
-  const comparedVisits = sliceFromDay(visits, firstDay - BASELINE.fromDaysAgo);
+  const comparedVisits = sliceByDays(visits, firstDay - BASELINE.fromDaysAgo);
   const peeCounts = countPeesByDay(comparedVisits);
   const baseline = getRate(peeCounts, firstDay, BASELINE);
   const rate = {
@@ -100,14 +100,19 @@ export const detectFrequencyDrop = input => {
 
 export const detectGradualRise = ({visits, now, utcOffsetMinutes}) => {
   const today = getEpochDay(now, utcOffsetMinutes);
-  const peeCounts = countPeesByDay(visits);
-  const rate = getRate(peeCounts, today, LAST_MONTH);
-  const baseline = getRate(peeCounts, today, EARLIER_MONTHS);
+  const [rate, baseline] = [LAST_MONTH, EARLIER_MONTHS].map(period => {
+    const periodVisits = sliceByDays(
+      visits,
+      today - period.fromDaysAgo,
+      today - period.toDaysAgo,
+    );
+    return getRate(countPeesByDay(periodVisits), today, period);
+  });
   if (!rate || !baseline || !isGradualRise(rate, baseline)) {
     return null;
   }
   const firstDay = today - LAST_MONTH.fromDaysAgo;
-  const onset = sliceFromDay(visits, firstDay).find(
+  const onset = sliceByDays(visits, firstDay).find(
     visit => isPee(visit) && getEntryDay(visit) >= firstDay,
   );
   return {onset, figures: buildFigures(rate, baseline)};

@@ -27,9 +27,9 @@ export const sliceByTime = (entries, afterAt, untilAt = Infinity) =>
     findIndexAfter(entries, untilAt),
   );
 
-/** Every entry dated epoch `day` or later in any zone, and a few before. */
-export const sliceFromDay = (entries, day) =>
-  sliceByTime(entries, (day - 1) * DAY_MS);
+/** Every entry dated `firstDay` to `lastDay` in any zone, and a few around them. */
+export const sliceByDays = (entries, firstDay, lastDay = Infinity) =>
+  sliceByTime(entries, (firstDay - 1) * DAY_MS, (lastDay + 2) * DAY_MS);
 
 /** Whether each 24 h period of the last 72 h has one of `recentVisits`. */
 export const coversEachPeriod = (recentVisits, now) => {

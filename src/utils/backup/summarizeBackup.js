@@ -1,6 +1,6 @@
 import {isWeight} from '../entries';
 import {summarizeOccurrences} from '../symptoms';
-import {groupEntries} from './groupEntries';
+import {groupBy} from '../groupBy';
 
 const countEntries = entries => {
   const weightCount = entries.filter(isWeight).length;
@@ -13,7 +13,7 @@ const countEntries = entries => {
  */
 export const summarizeBackup = ({cats, visits, weights}) => {
   const entries = visits.concat(weights).filter(entry => !entry.deleted);
-  const entriesByCatId = groupEntries(entries, entry => entry.catId);
+  const entriesByCatId = groupBy(entries, entry => entry.catId);
   const rowCats = entriesByCatId.has(null) ? [...cats, null] : cats;
   return {
     ...countEntries(entries),

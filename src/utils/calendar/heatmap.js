@@ -1,8 +1,8 @@
 import {isVisit} from '../entries';
 import {countPeesByDay, listLoggedCounts} from '../peeCounts';
 import {SYMPTOM_PREDICATES} from '../symptoms';
-import {listDays} from '../time';
-import {groupEntriesByDay} from './groupEntriesByDay';
+import {getEntryDay, listDays} from '../time';
+import {groupBy} from '../groupBy';
 
 export const USUAL_WINDOW_DAYS = 14;
 
@@ -75,7 +75,7 @@ export const buildHeatmap = ({
   today,
 }) => {
   const visits = entries.filter(isVisit);
-  const visitsByDay = groupEntriesByDay(visits);
+  const visitsByDay = groupBy(visits, getEntryDay);
   const peeCounts = countPeesByDay(visits);
   const anomalyReasons = anomalies
     .filter(

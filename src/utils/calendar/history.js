@@ -1,6 +1,6 @@
 import {summarizeOccurrences} from '../symptoms';
 import {getEntryDay} from '../time';
-import {groupEntriesByDay} from './groupEntriesByDay';
+import {groupBy} from '../groupBy';
 
 export const RECENT_DAYS = 7;
 
@@ -14,7 +14,7 @@ const sortDescending = days =>
  * 'day' row, then an 'entry' row for each entry of that day.
  */
 export const buildHistoryRows = entries => {
-  const entriesByDay = groupEntriesByDay(entries);
+  const entriesByDay = groupBy(entries, getEntryDay);
   // After westward travel, a later entry can have an earlier date.
   return sortDescending(entriesByDay.keys()).flatMap(day => {
     const dayEntries = entriesByDay.get(day).reverse();
