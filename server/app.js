@@ -41,7 +41,7 @@ const createServices = ({
     households: createHouseholdService({database, subscriptions}),
     photos: createPhotoService({database, photoStore, subscriptions}),
     sessions: createSessionService({database}),
-    sync: createSyncService({database, subscriptions}),
+    sync: createSyncService({database}),
   };
 };
 

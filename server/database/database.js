@@ -1,8 +1,9 @@
+import {Socket} from 'node:net';
 import pg from 'pg';
 import {ApiError} from '../http/errors.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
-const QUERY_TIMEOUT_MS = 60_000;
+const SOCKET_TIMEOUT_MS = 60_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 // SQLSTATEs that do not blame the statement: a refused or lost connection, a
@@ -11,6 +12,13 @@ const UNAVAILABLE_SQLSTATE = /^(08|25006|28|3D|40|53|55|57)/;
 
 const createUnavailableError = cause =>
   new ApiError('DATABASE_UNAVAILABLE', 'The database is unavailable', {cause});
+
+// Frees a connection whose peer has vanished. pg's query_timeout would too, but
+// it keeps every result in memory until the next full garbage collection.
+const createSocket = () => {
+  const socket = new Socket();
+  return socket.setTimeout(SOCKET_TIMEOUT_MS, () => socket.destroy());
+};
 
 const statementNames = new Map();
 
@@ -39,7 +47,7 @@ export const createDatabase = ({databaseUrl, onConnectionError}) => {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    stream: createSocket,
     // Releases the row locks of a server process that froze or lost its network.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types,

@@ -21,14 +21,18 @@ const describeIssue = (httpPart, issue) => {
   return `${name} ${issue.input === undefined ? 'is required' : issue.message}`;
 };
 
+/** Returns `{value}` or `{error}`. `httpPart` is 'body' or 'params'. */
+export const validateInput = (schema, httpPart, input) => {
+  const result = v.safeParse(schema, input, {abortEarly: true});
+  if (result.success) {
+    return {value: result.output};
+  }
+  const message = describeIssue(httpPart, result.issues[0]);
+  return {error: new ApiError('INVALID_REQUEST', message)};
+};
+
 /** Fastify's validator compiler for valibot schemas. */
 export const compileValidator =
   ({schema, httpPart}) =>
-  input => {
-    const result = v.safeParse(schema, input, {abortEarly: true});
-    if (result.success) {
-      return {value: result.output};
-    }
-    const message = describeIssue(httpPart, result.issues[0]);
-    return {error: new ApiError('INVALID_REQUEST', message)};
-  };
+  input =>
+    validateInput(schema, httpPart, input);

@@ -1,38 +1,30 @@
-import {idSchema} from '@pawtally/records';
-import * as v from 'valibot';
-import {createObjectSchema} from '../http/validation.js';
+import {parseSyncBody} from './parseSyncBody.js';
+import {createTaskQueue} from './taskQueue.js';
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
+const BULK_UPLOAD_BYTES = 64 * 1024;
 
-// Records are validated one by one later, so that one blocks no others.
-const recordsSchema = v.nullish(
-  v.custom(Array.isArray, 'must be an array'),
-  [],
-);
-
-// Ignoring an unknown key would acknowledge records that were never stored.
-const changesSchema = v.strictObject(
-  {cats: recordsSchema, visits: recordsSchema, weights: recordsSchema},
-  'is invalid: changes must be an object with only cats, visits and weights',
-);
-
-const syncSchema = createObjectSchema({
-  householdId: v.nullish(idSchema, null),
-  cursor: v.pipe(
-    v.number('must be an integer'),
-    v.safeInteger('must be an integer'),
-    v.minValue(0, 'must not be negative'),
-  ),
-  changes: v.nullish(changesSchema, {}),
-});
-
-export const addSyncRoutes = async (app, {sync}) => {
-  app.post(
-    '/sync',
-    {bodyLimit: MAX_BODY_BYTES, schema: {body: syncSchema}},
-    async ({caller, body}, reply) => {
-      const json = await sync.syncRecords(caller, body);
-      return reply.type('application/json; charset=utf-8').send(json);
-    },
+export const addSyncRoutes = async (app, {subscriptions, sync}) => {
+  // Bulk uploads run one at a time, and wait as unparsed bytes. Many at once
+  // would take every database connection and multiply the heap.
+  const enqueueBulkUpload = createTaskQueue();
+  app.removeContentTypeParser('application/json');
+  app.addContentTypeParser(
+    'application/json',
+    {parseAs: 'buffer'},
+    async (request, body) => body,
   );
+
+  app.post('/sync', {bodyLimit: MAX_BODY_BYTES}, async (request, reply) => {
+    const {caller, body} = request;
+    // Outside the queue, since the store can take seconds to answer.
+    const isPaid = await subscriptions.isInPaidHousehold(caller);
+    const runSync = () =>
+      sync.syncRecords({...caller, isPaid}, parseSyncBody(body));
+    const json =
+      body?.length > BULK_UPLOAD_BYTES
+        ? await enqueueBulkUpload(runSync)
+        : await runSync();
+    return reply.type('application/json; charset=utf-8').send(json);
+  });
 };

@@ -6,32 +6,32 @@ import {parseChanges} from './parseChanges.js';
 import {serializeSyncResponse} from './serializeSyncResponse.js';
 import {readConflicts, readPage, writeRecords} from './syncQueries.js';
 
-// About 600 kB, which a slow mobile link carries within the app's 15 s timeout.
-const REVISIONS_PER_PAGE = 2000;
+// About 300 kB, which a slow mobile link carries within the app's 15 s timeout.
+const REVISIONS_PER_PAGE = 1000;
 
-export const createSyncService = ({database, subscriptions}) => {
-  const authorizeSync = async (caller, {householdId, cursor}) => {
-    if (
-      caller.householdId === null ||
-      (householdId !== null && householdId !== caller.householdId)
-    ) {
-      throw createHouseholdNotFoundError();
-    }
-    if (!(await subscriptions.isInPaidHousehold(caller))) {
-      throw new ApiError(
-        'SUBSCRIPTION_REQUIRED',
-        "The household owner's subscription has lapsed",
-      );
-    }
-    const predatesRestore = cursor > 0 && cursor < caller.baseRevision;
-    if (cursor > caller.revision || predatesRestore) {
-      throw new ApiError(
-        'CURSOR_AHEAD',
-        `body.cursor ${cursor} is not in this household's history; start from 0`,
-      );
-    }
-  };
+const authorizeSync = (caller, {householdId, cursor}) => {
+  if (
+    caller.householdId === null ||
+    (householdId !== null && householdId !== caller.householdId)
+  ) {
+    throw createHouseholdNotFoundError();
+  }
+  if (!caller.isPaid) {
+    throw new ApiError(
+      'SUBSCRIPTION_REQUIRED',
+      "The household owner's subscription has lapsed",
+    );
+  }
+  const predatesRestore = cursor > 0 && cursor < caller.baseRevision;
+  if (cursor > caller.revision || predatesRestore) {
+    throw new ApiError(
+      'CURSOR_AHEAD',
+      `body.cursor ${cursor} is not in this household's history; start from 0`,
+    );
+  }
+};
 
+export const createSyncService = ({database}) => {
   /** Records who owns each new photo, and removes references to erased ones. */
   const resolvePhotos = async ({householdId, userId}, uploads) => {
     const photoIds = uploads.flatMap(({record}) => record.photoId ?? []);
@@ -91,7 +91,7 @@ export const createSyncService = ({database, subscriptions}) => {
 
   /** Returns the response body as JSON text. */
   const syncRecords = async (caller, {householdId, cursor, changes}) => {
-    await authorizeSync(caller, {householdId, cursor});
+    authorizeSync(caller, {householdId, cursor});
     const {uploads, rejectedRecords} = parseChanges(changes);
     if (uploads.length === 0 && cursor === caller.revision) {
       return serializeSyncResponse({

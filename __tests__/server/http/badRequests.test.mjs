@@ -37,7 +37,7 @@ for (const [name, body, headers] of [
 }
 
 for (const [body, expectedMessage] of [
-  ['', 'body must be an object'],
+  ['', 'body is not valid JSON'],
   ['"text"', 'body must be an object'],
   ['{}', 'body.cursor is required'],
   ['{"cursor": "1"}', 'body.cursor must be an integer'],
@@ -48,10 +48,7 @@ for (const [body, expectedMessage] of [
     '{"cursor": 0, "changes": {"cats": {}}}',
     'body.changes.cats must be an array',
   ],
-  [
-    '{"cursor":',
-    "Body is not valid JSON but content-type is set to 'application/json'",
-  ],
+  ['{"cursor":', 'body is not valid JSON'],
 ]) {
   test(`the sync body '${body}' gets a 400 that names the cause`, async () => {
     const user = await client.signIn();

@@ -54,6 +54,7 @@ test('pages report their progress toward latestCursor', async () => {
   assert.deepEqual(
     pages.map(page => [page.cursor, page.latestCursor, page.hasMore]),
     [
+      [1000, 2001, true],
       [2000, 2001, true],
       [2001, 2001, false],
     ],
