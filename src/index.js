@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useSelector} from 'react-redux';
+import {DoubleTapGuard} from './components/DoubleTapGuard';
 import {TabBar} from './components/TabBar';
 import {useHomeOnNotification} from './hooks/useHomeOnNotification';
 import {useWriteFailureToast} from './hooks/useWriteFailureToast';
@@ -38,6 +39,9 @@ const navigationTheme = {
 const stackOptions = {headerShown: false, cardStyle: {flex: 1}};
 const sheetOptions = {presentation: 'transparentModal'};
 
+const renderScreenLayout = ({children}) => (
+  <DoubleTapGuard>{children}</DoubleTapGuard>
+);
 const renderTabBar = props => <TabBar {...props} />;
 
 const TabNavigator = () => {
@@ -60,7 +64,9 @@ export const RootNavigator = () => {
   useWriteFailureToast();
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Navigator
+        screenOptions={stackOptions}
+        screenLayout={renderScreenLayout}>
         <Stack.Screen name="Main" component={MainRoute} />
         <Stack.Screen name="CatForm" component={CatFormScreen} />
         <Stack.Screen name="DayDetail" component={DayDetailScreen} />

@@ -111,8 +111,11 @@ test('screen readers get the straining card and then the banner in one announcem
     buildVisit({catId: miso.id, kind: 'attempt'}),
   ]);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith(
     'Miso may be straining to pee. A cat that cannot pee needs emergency care. Call a vet now. Blood logged for Tabby. Please book a vet visit today.',
+    {queue: true},
   );
 });
 

@@ -92,9 +92,9 @@ test('a cat left unticked stays private', async () => {
   await press('Miso', 'checkbox');
   await press('Create household');
 
-  expect(screen.getByHintText('Share with household')).toHaveAccessibleName(
-    'Miso',
-  );
+  expect(
+    screen.getByRole('button', {value: {text: 'Share with household'}}),
+  ).toHaveAccessibleName('Miso');
 });
 
 test('Copy puts the invite code on the clipboard', async () => {

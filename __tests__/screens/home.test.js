@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {buildCat, buildVisit} from '../support/buildRecords';
 import {
   actAndFlush,
@@ -190,4 +190,14 @@ describe('with six cats', () => {
 
     expect(screen.getByRole('heading', {name: 'Log for Eli'})).toBeVisible();
   });
+});
+
+test('a double tap in the cat picker logs nothing through the closing sheet', async () => {
+  await renderApp({cats: [tabby]});
+  await press(/^Choose a cat/);
+
+  await userEvent.press(screen.getByRole('radio', {name: 'Tabby'}));
+  await press('Pee');
+
+  expect(screen.getByText('No logs yet')).toBeVisible();
 });

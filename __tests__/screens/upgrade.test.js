@@ -107,3 +107,12 @@ test('a subscriber can change plan', async () => {
 
   expect(screen.getByText('Yearly plan, renews Mar 29, 2028')).toBeVisible();
 });
+
+test('a dismissed restore shows no error', async () => {
+  const {billing} = await openUpgrade();
+  jest.spyOn(billing, 'restore').mockResolvedValue(null);
+
+  await press('Restore purchase');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});

@@ -1,9 +1,15 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {unlink} from '@dr.pogodin/react-native-fs';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {createImagePicker} from '../../src/services/imagePicker';
 
 jest.mock('@bam.tech/react-native-image-resizer', () => ({
   createResizedImage: jest.fn(async () => ({uri: 'file:///resized.jpg'})),
+}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  TemporaryDirectoryPath: '/private/var/app/tmp',
+  exists: async () => true,
+  unlink: jest.fn(),
 }));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
@@ -43,4 +49,16 @@ test.each([
   launchCamera.mockResolvedValue({errorCode});
 
   await expect(pickPhoto('camera')).rejects.toMatchObject({code});
+});
+
+test.each([
+  ['deletes the full-size copy', '/var/app/tmp/cat.jpg', 1],
+  ["keeps a file that is the user's own", '/storage/DCIM/cat.jpg', 0],
+])('picking %s', async (description, path, deletionCount) => {
+  unlink.mockClear();
+  launchImageLibrary.mockResolvedValue({assets: [{uri: `file://${path}`}]});
+
+  await pickPhoto('library');
+
+  expect(unlink).toHaveBeenCalledTimes(deletionCount);
 });

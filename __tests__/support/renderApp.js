@@ -12,7 +12,7 @@ const WINDOW_METRICS = {
   insets: {top: 47, left: 0, right: 0, bottom: 34},
 };
 
-// Longer than a screen transition and than a new sheet's double-tap guard.
+// Longer than a screen transition and than the double-tap guard.
 const SETTLE_DURATION_MS = 400;
 
 // As on a phone, a native animation reports its final value. Without that, a
@@ -120,4 +120,5 @@ export const completeSignIn = async (server, email) => {
   await fillField('Code', await server.readCode(email));
   await press('Sign in');
   await waitUntil(() => expect(screen.queryByLabelText('Code')).toBeNull());
+  await advanceTimers(SETTLE_DURATION_MS);
 };

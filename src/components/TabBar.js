@@ -3,7 +3,7 @@ import Cat from 'lucide-react-native/icons/cat';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {theme} from '../styles/theme';
 import {AppText} from './common/AppText';
 import {Icon} from './common/Icon';
@@ -11,10 +11,16 @@ import {Touchable} from './common/Touchable';
 
 const TAB_ICONS = {Home: House, Calendar: CalendarDays, Cats: Cat, Settings};
 
+// VoiceOver has no tab role, and names the items of a tab bar instead.
+const BAR_ROLE = Platform.select({
+  ios: {accessibilityRole: 'tabbar'},
+  default: {role: 'tablist'},
+});
+
 export const TabBar = ({state, navigation, insets}) => {
   const {t} = useTranslation();
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View {...BAR_ROLE} style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map(({name}, index) => {
         const isSelected = index === state.index;
         const tone = isSelected ? 'accent' : 'muted';

@@ -5,7 +5,9 @@ import {AccessibilityInfo} from 'react-native';
 export const useAnnouncement = message => {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
     }
   }, [message]);
 };

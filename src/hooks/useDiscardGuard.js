@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirmation} from '../contexts/ConfirmContext';
+import {useCloseScreen} from './useCloseScreen';
 
 /**
  * Asks before the screen closes with unsaved input. Returns the function that
@@ -11,6 +12,7 @@ export const useDiscardGuard = hasUnsavedInput => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const askConfirmation = useConfirmation();
+  const closeScreen = useCloseScreen();
   const isSaved = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({data: {action}}) => {
@@ -29,6 +31,6 @@ export const useDiscardGuard = hasUnsavedInput => {
 
   return () => {
     isSaved.current = true;
-    navigation.goBack();
+    closeScreen();
   };
 };

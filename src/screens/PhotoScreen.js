@@ -9,6 +9,7 @@ import {Button} from '../components/common/Button';
 import {Screen} from '../components/common/Screen';
 import {PhotoButtons} from '../components/photos/PhotoButtons';
 import {useConfirmation} from '../contexts/ConfirmContext';
+import {useCloseScreen} from '../hooks/useCloseScreen';
 import {useCloseWhenDeleted} from '../hooks/useCloseWhenDeleted';
 import {usePhotoUri} from '../hooks/usePhotoUri';
 import {selectEntry} from '../store/entries/entrySelectors';
@@ -17,11 +18,12 @@ import {photosRequested} from '../store/photos/photosSlice';
 import {storePhoto} from '../store/photos/photoThunks';
 
 /** Adds, shows or removes the photo of one visit. */
-export const PhotoScreen = ({route, navigation}) => {
+export const PhotoScreen = ({route}) => {
   const {catId, entryId} = route.params;
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const askConfirmation = useConfirmation();
+  const closeScreen = useCloseScreen();
   const visit = useSelector(state => selectEntry(state, catId, entryId));
   const photoId = visit?.photoId;
   const uri = usePhotoUri(photoId);
@@ -36,7 +38,7 @@ export const PhotoScreen = ({route, navigation}) => {
 
   const setPhotoId = newPhotoId => {
     dispatch(editEntry(entryId, {photoId: newPhotoId}));
-    navigation.goBack();
+    closeScreen();
   };
   const attachPhoto = async pickedUri =>
     setPhotoId(await dispatch(storePhoto(pickedUri)));

@@ -2,9 +2,11 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {CodeStep} from '../components/account/CodeStep';
 import {EmailStep} from '../components/account/EmailStep';
+import {useCloseScreen} from '../hooks/useCloseScreen';
 import {selectEmail} from '../store/account/accountSlice';
 
-export const SignInScreen = ({navigation}) => {
+export const SignInScreen = () => {
+  const closeScreen = useCloseScreen();
   const [email, setEmail] = useState(useSelector(selectEmail) ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
@@ -12,7 +14,7 @@ export const SignInScreen = ({navigation}) => {
     <CodeStep
       email={email.trim().toLowerCase()}
       onBack={() => setIsCodeSent(false)}
-      onSignedIn={() => navigation.goBack()}
+      onSignedIn={closeScreen}
     />
   ) : (
     <EmailStep

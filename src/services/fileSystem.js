@@ -31,6 +31,15 @@ const storePhoto = async (photoId, writeToPath) => {
   return localPath;
 };
 
+/** Deletes a picker's copy of a file, and never a file outside the app's own. */
+export const deleteTemporaryCopy = async uri => {
+  const path = convertUriToPath(uri);
+  // iOS writes the same directory with and without this prefix.
+  if (path.includes(fs.TemporaryDirectoryPath.replace(/^\/private/, ''))) {
+    await deleteIfExists(path);
+  }
+};
+
 /** Moves a picked file's copy to where `deleteAllFiles` finds it. */
 export const storeImportFile = async uri => {
   await moveFile(uri, IMPORT_PATH);

@@ -1,5 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {deleteTemporaryCopy} from './fileSystem';
 import {createServiceError} from './serviceError';
 
 const MAX_SIDE_PIXELS = 1600;
@@ -40,6 +41,7 @@ export const createImagePicker = () => ({
       KEEP_METADATA,
       {mode: 'contain', onlyScaleDown: true},
     );
+    await deleteTemporaryCopy(assets[0].uri);
     return {uri};
   },
 });

@@ -5,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormatter} from '../../hooks/useFormatter';
 import {selectIsPaid} from '../../store/entitlement/tierSelectors';
 import {theme} from '../../styles/theme';
@@ -23,6 +24,11 @@ export const HeatmapCard = ({page, pageIndex, onChangePage, onOpenDay}) => {
   const navigation = useNavigation();
   const {formatDay} = useFormatter();
   const isPaid = useSelector(selectIsPaid);
+  const rangeText = t('calendar.range', {
+    firstDate: formatDay(page.firstDay),
+    lastDate: formatDay(page.lastDay),
+  });
+  useAnnouncement(rangeText);
   const openEarlierPage = () =>
     isPaid ? onChangePage(pageIndex + 1) : navigation.navigate('Upgrade');
 
@@ -36,15 +42,8 @@ export const HeatmapCard = ({page, pageIndex, onChangePage, onOpenDay}) => {
           accessibilityHint={isPaid ? undefined : t('common.paidFeature')}
           onPress={openEarlierPage}
         />
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="label"
-          style={styles.range}>
-          {t('calendar.range', {
-            firstDate: formatDay(page.firstDay),
-            lastDate: formatDay(page.lastDay),
-          })}
+        <AppText role="heading" variant="label" style={styles.range}>
+          {rangeText}
         </AppText>
         <IconButton
           icon={ChevronRight}

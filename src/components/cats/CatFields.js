@@ -20,6 +20,7 @@ export const CatFields = ({form}) => {
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="next"
+        submitBehavior="submit"
         value={values.nameText}
         onChangeText={nameText => changeValues({nameText})}
         onSubmitEditing={() => birthYearRef.current.focus()}

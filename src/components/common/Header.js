@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {theme} from '../../styles/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -43,9 +44,11 @@ export const HeaderLink = ({label, icon, trailingIcon, isLocked, onPress}) => {
   );
 };
 
+/** `onBack` goes to an earlier step of the same screen, instead of closing it. */
 export const DetailHeader = ({title, action, onBack}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  useHardwareBack(onBack);
   return (
     <Row style={styles.detailHeader}>
       <IconButton

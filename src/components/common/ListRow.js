@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
+import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {theme} from '../../styles/theme';
 import {AppText} from './AppText';
@@ -19,6 +20,7 @@ export const ListRow = ({
   onPress,
   ...touchableProps
 }) => {
+  const {t} = useTranslation();
   const content = (
     <>
       {leading}
@@ -42,7 +44,8 @@ export const ListRow = ({
     <Touchable
       aria-label={title}
       aria-busy={isBusy}
-      accessibilityHint={detail}
+      aria-valuetext={detail}
+      accessibilityHint={isLocked ? t('common.paidFeature') : undefined}
       onPress={() => !isBusy && onPress()}
       style={styles.row}
       {...touchableProps}>

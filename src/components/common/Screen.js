@@ -1,9 +1,10 @@
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {theme} from '../../styles/theme';
 
-// The tab bar already clears the home indicator.
-const TAB_EDGES = ['top', 'left', 'right'];
+// The tab bar and the keyboard already clear the home indicator.
+const UPPER_EDGES = ['top', 'left', 'right'];
 
 /**
  * A page with a fixed `header`, scrolling children and a fixed `footer` that
@@ -15,23 +16,32 @@ export const Screen = ({
   isTab = false,
   scrolls = true,
   children,
-}) => (
-  <KeyboardAvoidingView behavior="padding" style={styles.page}>
-    <SafeAreaView edges={isTab ? TAB_EDGES : undefined} style={styles.page}>
-      {header}
-      {scrolls ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={styles.page}>{children}</View>
-      )}
-      {footer && <View style={styles.footer}>{footer}</View>}
-    </SafeAreaView>
-  </KeyboardAvoidingView>
-);
+}) => {
+  // Left enabled, KeyboardAvoidingView keeps a gap on edge-to-edge Android.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={isKeyboardVisible}
+      style={styles.page}>
+      <SafeAreaView
+        edges={isTab || isKeyboardVisible ? UPPER_EDGES : undefined}
+        style={styles.page}>
+        {header}
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.page}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+};
 
 const styles = StyleSheet.create({
   page: {flex: 1, backgroundColor: theme.colors.page},

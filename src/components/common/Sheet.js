@@ -10,6 +10,7 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {theme} from '../../styles/theme';
 import {AppText} from './AppText';
 
@@ -21,10 +22,12 @@ const SLIDE_DISTANCE = 240;
  * A bottom sheet. Sheets are routes, not modals, so the toast stays tappable
  * above them and Android's back button closes the top one.
  */
-export const Sheet = ({title, footer, scrollRef, ignoresTouches, children}) => {
+export const Sheet = ({title, footer, scrollRef, children}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const paddingBottom = isKeyboardVisible ? 0 : insets.bottom;
   const translateY = useCardAnimation().current.progress.interpolate({
     inputRange: [0, 1],
     outputRange: [SLIDE_DISTANCE, 0],
@@ -34,8 +37,9 @@ export const Sheet = ({title, footer, scrollRef, ignoresTouches, children}) => {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={isKeyboardVisible}
       onAccessibilityEscape={closeSheet}
-      style={[styles.overlay, ignoresTouches && styles.inert]}>
+      style={styles.overlay}>
       <Pressable
         role="button"
         aria-label={t('common.close')}
@@ -43,10 +47,7 @@ export const Sheet = ({title, footer, scrollRef, ignoresTouches, children}) => {
         style={[styles.backdrop, {minHeight: insets.top + MIN_BACKDROP_HEIGHT}]}
       />
       <Animated.View
-        style={[
-          styles.sheet,
-          {paddingBottom: insets.bottom, transform: [{translateY}]},
-        ]}>
+        style={[styles.sheet, {paddingBottom, transform: [{translateY}]}]}>
         <ScrollView
           ref={scrollRef}
           bounces={false}
@@ -67,7 +68,6 @@ export const Sheet = ({title, footer, scrollRef, ignoresTouches, children}) => {
 
 const styles = StyleSheet.create({
   overlay: {flex: 1, backgroundColor: theme.colors.backdrop},
-  inert: {pointerEvents: 'box-only'},
   backdrop: {flexGrow: 1},
   sheet: {
     flexShrink: 1,

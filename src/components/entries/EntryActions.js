@@ -7,8 +7,8 @@ import {theme} from '../../styles/theme';
 import {Button} from '../common/Button';
 import {Row} from '../common/Row';
 
-/** An entry sheet's Save button, with Delete when `deletableId` names the entry. */
-export const EntryActions = ({deletableId, canSave, onSave}) => {
+/** An entry sheet's Save button, with Delete for an entry that was there before. */
+export const EntryActions = ({entryId, isNew = false, canSave, onSave}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const askConfirmation = useConfirmation();
@@ -20,13 +20,13 @@ export const EntryActions = ({deletableId, canSave, onSave}) => {
       confirmLabel: t('entry.deleteConfirm'),
     });
     if (isConfirmed) {
-      dispatch(deleteEntry(deletableId));
+      dispatch(deleteEntry(entryId));
     }
   };
 
   return (
     <Row>
-      {deletableId && (
+      {entryId && !isNew && (
         <Button
           variant="dangerLink"
           label={t('common.delete')}
@@ -38,6 +38,13 @@ export const EntryActions = ({deletableId, canSave, onSave}) => {
         label={t('common.save')}
         disabled={!canSave}
         onPress={onSave}
+        // A screen reader cannot reach the toast's Undo in five seconds.
+        accessibilityActions={
+          isNew ? [{name: 'undo', label: t('common.undo')}] : []
+        }
+        onAccessibilityAction={({nativeEvent}) =>
+          nativeEvent.actionName === 'undo' && dispatch(deleteEntry(entryId))
+        }
         style={styles.saveButton}
       />
     </Row>

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -16,23 +16,10 @@ import {VetAdvice} from './VetAdvice';
 import {VisitChips} from './VisitChips';
 import {VisitHeader} from './VisitHeader';
 
-// The chips open under the thumb, where a double tap would choose one.
-const DOUBLE_TAP_MS = 350;
-
-const useIsOpening = isNew => {
-  const [isOpening, setIsOpening] = useState(isNew);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isOpening;
-};
-
 export const VisitEditor = ({visit, isNew, onChangeCat}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const scrollRef = useRef(null);
-  const isOpening = useIsOpening(isNew);
   const isShared = useSelector(state => selectIsCatShared(state, visit.catId));
 
   const editVisit = fields => dispatch(editEntry(visit.id, fields));
@@ -60,7 +47,8 @@ export const VisitEditor = ({visit, isNew, onChangeCat}) => {
         accessory={<VisitPhotoButton visit={visit} />}
       />
       <EntryActions
-        deletableId={isNew ? null : visit.id}
+        entryId={visit.id}
+        isNew={isNew}
         canSave={isValid}
         onSave={saveAndClose}
       />
@@ -68,7 +56,7 @@ export const VisitEditor = ({visit, isNew, onChangeCat}) => {
   );
 
   return (
-    <Sheet footer={footer} scrollRef={scrollRef} ignoresTouches={isOpening}>
+    <Sheet footer={footer} scrollRef={scrollRef}>
       {isNew && <DuplicateWarning visit={visit} />}
       <VisitHeader
         visit={visit}

@@ -65,7 +65,7 @@ export const WeightEditor = ({catId, weight, initialTime}) => {
     });
   const footer = (
     <EntryActions
-      deletableId={weight?.id}
+      entryId={weight?.id}
       canSave={!timeInput.errorMessage && !isSaving}
       onSave={saveWeight}
     />

@@ -19,9 +19,10 @@ export const SubscriptionLinks = () => {
   const {runAction, isBusy, errorMessage, setErrorMessage} = useAsyncAction();
 
   const restoreSubscription = async () => {
-    if (await dispatch(restorePurchase())) {
+    const tier = await dispatch(restorePurchase());
+    if (tier === 'paid') {
       showToast({message: t('upgrade.restored')});
-    } else {
+    } else if (tier === 'free') {
       setErrorMessage(t('upgrade.nothingToRestore'));
     }
   };

@@ -94,8 +94,15 @@ export const createAppStoreBilling = ({nativeBilling, clock}) => {
     getEntitlement: async () =>
       deriveAppStoreEntitlement(await refreshStatuses()),
 
+    /** Resolves to null if the user dismisses the sign-in prompt. */
     restore: async () => {
-      await nativeBilling.syncTransactions().catch(throwStoreUnavailable);
+      try {
+        await nativeBilling.syncTransactions();
+      } catch (error) {
+        return error.code === 'userCancelled'
+          ? null
+          : throwStoreUnavailable(error);
+      }
       const statuses = await refreshStatuses();
       // The sync required a sign-in, so no statuses now means no purchases.
       return statuses.length === 0

@@ -25,11 +25,14 @@ export const purchasePlan =
     return status;
   };
 
-/** Resolves to whether the store account has a subscription. */
+/** Resolves to the store account's tier, or to null if the user cancels. */
 export const restorePurchase =
   () =>
   async (dispatch, getState, {billing}) => {
     const entitlement = await billing.restore();
+    if (entitlement === null) {
+      return null;
+    }
     dispatch(entitlementReceived(entitlement));
-    return entitlement.tier === 'paid';
+    return entitlement.tier;
   };
