@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectHousehold, selectUserId} from '../store/account/accountSlice';
-import {selectIsCatShared} from '../store/sync/syncQueue';
+import {selectIsEntryShared} from '../store/sync/selectIsEntryShared';
 
 /** Who logged a shared `entry`, or null for a private or authorless one. */
-export const useAuthorName = ({catId, authorId}) => {
+export const useAuthorName = entry => {
+  const {authorId} = entry;
   const {t} = useTranslation();
   return useSelector(state => {
-    if (!authorId || !selectIsCatShared(state, catId)) {
+    if (!authorId || !selectIsEntryShared(state, entry)) {
       return null;
     }
     if (authorId === selectUserId(state)) {

@@ -42,3 +42,9 @@ export const getKindFields = (kind, conditions = []) => ({
   conditions:
     kind === 'symptom' && conditions.length === 0 ? ['vomit'] : conditions,
 });
+
+/** Records the household of an unknown cat's entry, which has no cat to tell it. */
+export const markHousehold = (entry, householdId) =>
+  entry.catId === null && householdId !== null
+    ? {...entry, householdId}
+    : entry;

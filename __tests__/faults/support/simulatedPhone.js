@@ -12,6 +12,13 @@ import {DAY_MS, HOUR_MS} from '../../../src/utils/time';
 import {createDeferred, flushPromises} from '../../support/phone';
 import {startKillableStore} from './killableStore';
 
+// The server decides `authorId`, and does not store `householdId`.
+const getSyncedFields = record => ({
+  ...record,
+  authorId: undefined,
+  householdId: undefined,
+});
+
 /** Makes the phone's sync responses late or lost, after the server has acted. */
 const interceptResponses = apiClient => {
   const {sync} = apiClient;
@@ -47,6 +54,7 @@ export const startSimulatedPhone = async (services, catIds, onVersion) => {
     app.store.dispatch(action);
     listRecords()
       .filter(record => !previousRecords.has(record))
+      .map(getSyncedFields)
       .forEach(onVersion);
   };
   const changeVisit = (number, createAction) => {
@@ -113,6 +121,8 @@ export const startSimulatedPhone = async (services, catIds, onVersion) => {
     },
     finishSync: () => app.dispatch(runSync()),
     listSortedRecords: () =>
-      listRecords().sort((first, second) => first.id.localeCompare(second.id)),
+      listRecords()
+        .map(getSyncedFields)
+        .sort((first, second) => first.id.localeCompare(second.id)),
   };
 };

@@ -4,10 +4,8 @@ import {
   selectIsSignedIn,
   selectUserId,
 } from '../../../src/store/account/accountSlice';
-import {
-  deleteAccountAndData,
-  signOut,
-} from '../../../src/store/account/accountThunks';
+import {signOut} from '../../../src/store/account/accountThunks';
+import {deleteAccountAndData} from '../../../src/store/account/deleteAccountAndData';
 import {
   createHousehold,
   leaveHousehold,

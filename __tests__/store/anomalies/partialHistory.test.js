@@ -61,8 +61,10 @@ test('gradual_rise continues its episode once the older months have loaded', asy
   ]);
 });
 
-test('a retraction waits for the older months', async () => {
-  const phone = await startAlertPhone({entries: [oldPoop]});
+test('a retraction waits for the older months that a rule can read', async () => {
+  const phone = await startAlertPhone({
+    entries: [buildTabbyVisit('2026-12-10T08:00:00Z', {kind: 'poop'})],
+  });
   const mistake = await phone.logEntry(BLOOD);
   const finishLoading = blockOldMonths(phone);
   const restarted = await phone.restartAt('2027-03-30T13:00:00Z');

@@ -5,7 +5,7 @@ import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useNoteInput} from '../../hooks/useNoteInput';
 import {useTimeInput} from '../../hooks/useTimeInput';
 import {editEntry} from '../../store/entries/entryThunks';
-import {selectIsCatShared} from '../../store/sync/syncQueue';
+import {selectIsEntryShared} from '../../store/sync/selectIsEntryShared';
 import {AppText} from '../common/AppText';
 import {Sheet} from '../common/Sheet';
 import {TextField} from '../common/TextField';
@@ -20,7 +20,7 @@ export const VisitEditor = ({visit, isNew, onChangeCat}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const scrollRef = useRef(null);
-  const isShared = useSelector(state => selectIsCatShared(state, visit.catId));
+  const isShared = useSelector(state => selectIsEntryShared(state, visit));
 
   const editVisit = fields => dispatch(editEntry(visit.id, fields));
   const timeInput = useTimeInput(visit, editVisit);

@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectNow} from '../../store/runtime/runtimeSlice';
-import {selectIsHistoryLoaded} from '../../store/storage/storageSlice';
 import {theme} from '../../styles/theme';
 import {getElapsedHours} from '../../utils/timer';
 import {AppText} from '../common/AppText';
@@ -13,23 +12,24 @@ import {Icon} from '../common/Icon';
 import {Row} from '../common/Row';
 import {Touchable} from '../common/Touchable';
 
+const isBlank = timer => timer.status === 'empty' || timer.isLoading;
+
 const useTileText = timer => {
   const {t} = useTranslation();
   const now = useSelector(selectNow);
-  const isHistoryLoaded = useSelector(selectIsHistoryLoaded);
   const formatHoursSince = at =>
     at === null
       ? t('home.never')
       : t('home.hours', {hours: getElapsedHours(at, now)});
 
-  const emptyText = t(isHistoryLoaded ? 'home.noLogs' : 'home.loading');
+  const emptyText = t(timer.isLoading ? 'home.loading' : 'home.noLogs');
   const detailText = t('home.tileDetail', {
     pee: formatHoursSince(timer.lastPeeAt),
     poop: formatHoursSince(timer.lastPoopAt),
   });
   const spokenParts = [
     timer.cat.name,
-    ...(timer.status === 'empty'
+    ...(isBlank(timer)
       ? [emptyText]
       : [t('home.spokenHours', {count: timer.elapsedHours}), detailText]),
     timer.isRed && t('home.overdue'),
@@ -44,7 +44,7 @@ const useTileText = timer => {
 };
 
 export const TimerTile = ({timer, isSelected, onPress, style}) => {
-  const {cat, status, isRed, isReadOnly} = timer;
+  const {cat, isRed, isReadOnly} = timer;
   const {emptyText, detailText, hoursText, spokenText} = useTileText(timer);
   const mainTone = isReadOnly ? 'muted' : 'heading';
   const markTone = isRed ? 'heading' : 'accent';
@@ -73,7 +73,7 @@ export const TimerTile = ({timer, isSelected, onPress, style}) => {
         {isRed && <Icon glyph={TriangleAlert} tone="heading" size={18} />}
         {isSelected && <Icon glyph={CircleCheck} tone={markTone} size={18} />}
       </Row>
-      {status === 'empty' ? (
+      {isBlank(timer) ? (
         <AppText variant="subheading" tone="muted" style={styles.emptyText}>
           {emptyText}
         </AppText>

@@ -10,8 +10,9 @@ import {
   selectIsSignedIn,
   selectUserId,
 } from '../../store/account/accountSlice';
-import {deleteAccountAndData} from '../../store/account/accountThunks';
+import {deleteAccountAndData} from '../../store/account/deleteAccountAndData';
 import {selectHasOwnSubscription} from '../../store/entitlement/tierSelectors';
+import {selectWaitingChangeCount} from '../../store/sync/syncQueue';
 import {ListCard} from '../common/Card';
 import {ErrorText} from '../common/ErrorText';
 import {ListRow} from '../common/ListRow';
@@ -22,10 +23,12 @@ const useConsequences = isSignedIn => {
   const isInHousehold = useSelector(selectHouseholdId) !== null;
   const isOwner = useSelector(selectIsOwner);
   const hasOwnSubscription = useSelector(selectHasOwnSubscription);
+  const waitingCount = useSelector(selectWaitingChangeCount);
   const keys = [
     isSignedIn ? 'account.message' : 'phone.message',
     !isSignedIn && hasAccount && 'accountStays',
     isSignedIn && isInHousehold && (isOwner ? 'owner' : 'member'),
+    waitingCount > 0 && 'unsent',
     (isSignedIn || hasOwnSubscription) && 'subscription',
   ];
   return keys

@@ -104,7 +104,8 @@ export const deletion = {
     confirm: 'Erase everything',
   },
   accountStays:
-    'You are signed out, so your account stays. Sign in first to delete it too.',
+    'You are signed out, so only this phone is erased. If you still have an account, sign in first to delete it too.',
+  unsent: 'Some changes have not reached your household yet, and may be lost.',
   owner:
     'Your household ends. Its members keep the history that is on their phones.',
   member:

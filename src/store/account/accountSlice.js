@@ -1,5 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+const NO_CAT_CHOICE = {sharedIds: [], privateIds: []};
+
 export const accountSlice = createSlice({
   name: 'account',
   initialState: {
@@ -10,6 +12,9 @@ export const accountSlice = createSlice({
     email: null,
     household: null,
     isHouseholdLapsed: false,
+    // The owner's choice on creating the household. It is stored before the
+    // request, so that it also holds if the response is lost.
+    catChoice: NO_CAT_CHOICE,
   },
   reducers: {
     signedIn: (state, {payload: {userId, email}}) => {
@@ -22,6 +27,9 @@ export const accountSlice = createSlice({
     },
     sessionExpired: state => {
       state.sessionStatus = 'expired';
+    },
+    householdRequested: (state, {payload: catChoice}) => {
+      state.catChoice = catChoice;
     },
     householdEntered: (state, {payload: household}) => {
       state.household = household;
@@ -37,6 +45,7 @@ export const accountSlice = createSlice({
     },
     householdLeft: state => {
       state.household = null;
+      state.catChoice = NO_CAT_CHOICE;
       state.isHouseholdLapsed = false;
     },
   },
@@ -46,6 +55,7 @@ export const {
   signedIn,
   signedOut,
   sessionExpired,
+  householdRequested,
   householdEntered,
   householdUpdated,
   householdLapsed,
@@ -60,6 +70,7 @@ export const selectIsSessionExpired = state =>
 export const selectUserId = state => state.account.userId;
 export const selectEmail = state => state.account.email;
 export const selectHousehold = state => state.account.household;
+export const selectCatChoice = state => state.account.catChoice;
 export const selectHouseholdId = state => state.account.household?.id ?? null;
 export const selectIsOwner = ({account}) =>
   account.household !== null && account.household.ownerId === account.userId;

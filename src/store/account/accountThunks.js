@@ -1,9 +1,9 @@
 import {renewalVerified} from '../entitlement/entitlementSlice';
 import {selectHasOwnSubscription} from '../entitlement/tierSelectors';
-import {eraseStorage} from '../storage/writeThunks';
+import {backupsLost} from '../photos/photosSlice';
 import {
   householdLeft,
-  selectIsSignedIn,
+  selectEmail,
   selectUserId,
   signedIn,
   signedOut,
@@ -21,6 +21,10 @@ export const signIn =
     const {userId} = await apiClient.verifyCode(email, code);
     if (userId !== selectUserId(getState())) {
       dispatch(householdLeft());
+      // The same address under a new id means that its account was deleted.
+      if (email === selectEmail(getState())) {
+        dispatch(backupsLost());
+      }
     }
     dispatch(signedIn({userId, email}));
   };
@@ -42,15 +46,3 @@ export const registerSubscription = () => async (dispatch, getState) => {
     dispatch(renewalVerified(renewsAt));
   }
 };
-
-/** Erases the server's side first: if that fails, the phone keeps everything. */
-export const deleteAccountAndData =
-  () =>
-  async (dispatch, getState, {fileSystem}) => {
-    if (selectIsSignedIn(getState())) {
-      await dispatch(callApi(api => api.deleteAccount()));
-      dispatch(signedOut());
-    }
-    await fileSystem.deleteAllFiles();
-    await dispatch(eraseStorage());
-  };

@@ -1,8 +1,14 @@
+import {selectAllCats} from '../cats/catsSlice';
 import {shareCats} from '../cats/catThunks';
+import {selectNow} from '../runtime/runtimeSlice';
 import {
   householdEntered,
   householdLeft,
+  householdRenewed,
+  householdRequested,
   householdUpdated,
+  selectCatChoice,
+  selectHousehold,
   selectHouseholdId,
   selectIsOwner,
   selectUserId,
@@ -10,18 +16,32 @@ import {
 import {registerSubscription} from './accountThunks';
 import {callApi, callApiAsMember} from './callApi';
 
-/** Stores the household that the server reports, or null for none. */
-const applyHousehold = household => (dispatch, getState) => {
-  const currentId = selectHouseholdId(getState());
-  if (household?.id === currentId) {
-    dispatch(householdUpdated(household));
-    return;
-  }
-  if (currentId !== null) {
+const switchHousehold = household => (dispatch, getState) => {
+  if (selectHouseholdId(getState()) !== null) {
     dispatch(householdLeft());
   }
   if (household !== null) {
     dispatch(householdEntered(household));
+  }
+  if (selectIsOwner(getState())) {
+    dispatch(shareCats(selectCatChoice(getState()).sharedIds));
+  }
+};
+
+/** Stores the household that the server reports, or null for none. */
+const applyHousehold = household => (dispatch, getState) => {
+  const previous = selectHousehold(getState());
+  if (household?.id !== previous?.id) {
+    dispatch(switchHousehold(household));
+  } else {
+    dispatch(householdUpdated(household));
+  }
+  const knownExpiry = Math.max(
+    selectNow(getState()),
+    previous?.subscriptionExpiresAt ?? 0,
+  );
+  if (household?.subscriptionExpiresAt > knownExpiry) {
+    dispatch(householdRenewed());
   }
 };
 
@@ -42,13 +62,13 @@ const enterHousehold = request => async dispatch => {
   }
 };
 
-export const createHousehold = sharedCatIds => async (dispatch, getState) => {
+export const createHousehold = sharedIds => async (dispatch, getState) => {
+  const privateIds = selectAllCats(getState())
+    .map(cat => cat.id)
+    .filter(id => !sharedIds.includes(id));
   await dispatch(registerSubscription());
+  dispatch(householdRequested({sharedIds, privateIds}));
   await dispatch(enterHousehold(api => api.createHousehold()));
-  // The account may turn out to be in someone else's household.
-  if (selectIsOwner(getState())) {
-    dispatch(shareCats(sharedCatIds));
-  }
 };
 
 export const joinHousehold = inviteCode =>

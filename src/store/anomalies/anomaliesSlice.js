@@ -8,7 +8,7 @@ export const findAnomaly = (byCat, {catId, anomalyId}) =>
   byCat[catId].anomalies.findLast(({id}) => id === anomalyId);
 
 // `byCat` is `{[catId]: {anomalies, uncheckedIds}}`. `uncheckedIds` names the
-// anomalies to evaluate again once the cat's whole history is in memory.
+// anomalies to evaluate again once the entries behind them are in memory.
 export const anomaliesSlice = createSlice({
   name: 'anomalies',
   initialState: {byCat: {}},
@@ -33,12 +33,14 @@ export const anomaliesSlice = createSlice({
         payload.entryIds,
       );
     },
-    recheckDeferred: ({byCat}, {payload: {catId, anomalyIds}}) => {
-      const catState = byCat[catId];
-      catState.uncheckedIds = mergeIds(catState.uncheckedIds, anomalyIds);
+    recheckDeferred: ({byCat}, {payload: {catId, id}}) => {
+      byCat[catId].uncheckedIds.push(id);
     },
-    anomaliesRechecked: ({byCat}, {payload: {catId, anomalies}}) => {
-      byCat[catId] = {anomalies, uncheckedIds: []};
+    anomaliesRechecked: (
+      {byCat},
+      {payload: {catId, anomalies, uncheckedIds}},
+    ) => {
+      byCat[catId] = {anomalies, uncheckedIds};
     },
   },
 });

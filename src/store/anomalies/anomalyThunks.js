@@ -9,12 +9,7 @@ import {
   listAffectedIds,
   recheckAnomaly,
 } from '../../utils/anomalies/retraction';
-import {
-  selectIsImporting,
-  selectNow,
-  selectUtcOffsetMinutes,
-} from '../runtime/runtimeSlice';
-import {selectIsCatHistoryComplete} from '../storage/storageSlice';
+import {selectNow, selectUtcOffsetMinutes} from '../runtime/runtimeSlice';
 import {
   anomaliesRechecked,
   anomalyConfirmed,
@@ -26,6 +21,7 @@ import {
 import {findingsChanged, selectCatFindings} from './findingsSlice';
 import {
   createRuleEvaluator,
+  selectCanRecheck,
   selectFindingsAt,
   selectRuleTypes,
 } from './ruleSelectors';
@@ -36,36 +32,36 @@ const recheckAnomalies = (catId, changedEntries) => (dispatch, getState) => {
   const stored = selectCatAnomalies(state, catId);
   const deferredIds = selectUncheckedIds(state, catId);
   const affectedIds = listAffectedIds(stored, changedEntries);
-  const uncheckedIds = new Set([...deferredIds, ...affectedIds]);
-  if (uncheckedIds.size === 0) {
-    return;
-  }
-  if (selectIsImporting(state) || !selectIsCatHistoryComplete(state, catId)) {
-    if (uncheckedIds.size > deferredIds.length) {
-      dispatch(recheckDeferred({catId, anomalyIds: affectedIds}));
-    }
+  const dueIds = new Set([...deferredIds, ...affectedIds]);
+  if (dueIds.size === 0) {
     return;
   }
 
+  const uncheckedIds = stored
+    .filter(
+      anomaly => dueIds.has(anomaly.id) && !selectCanRecheck(state, anomaly),
+    )
+    .map(anomaly => anomaly.id);
   const evaluateRule = createRuleEvaluator(state, catId);
   const results = stored.map(anomaly =>
-    uncheckedIds.has(anomaly.id)
+    dueIds.has(anomaly.id) && !uncheckedIds.includes(anomaly.id)
       ? recheckAnomaly(anomaly, evaluateRule)
       : anomaly,
   );
   const hasChanged = results.some((result, index) => result !== stored[index]);
-  if (hasChanged || deferredIds.length > 0) {
-    dispatch(anomaliesRechecked({catId, anomalies: results.filter(Boolean)}));
+  if (hasChanged || !isJsonEqual(uncheckedIds, deferredIds)) {
+    const anomalies = results.filter(Boolean);
+    dispatch(anomaliesRechecked({catId, anomalies, uncheckedIds}));
   }
 };
 
 const startEpisode = (catId, finding, time) => (dispatch, getState) => {
-  const id = uuid.v4();
-  dispatch(anomalyDetected(buildAnomaly({id, catId}, finding, time)));
-  if (!selectIsCatHistoryComplete(getState(), catId)) {
-    dispatch(recheckDeferred({catId, anomalyIds: [id]}));
+  const anomaly = buildAnomaly({id: uuid.v4(), catId}, finding, time);
+  dispatch(anomalyDetected(anomaly));
+  if (!selectCanRecheck(getState(), anomaly)) {
+    dispatch(recheckDeferred(anomaly));
   }
-  return id;
+  return anomaly.id;
 };
 
 /** Returns the id of the anomaly that `finding` continues or starts. */
@@ -81,7 +77,7 @@ const recordFinding =
     if (!anomaly) {
       return dispatch(startEpisode(catId, finding, time));
     }
-    // This only shortens later replays, so it waits for a write that is due anyway.
+    // It waits for a write that is due anyway.
     if (hasChangedEntries && isConfirmationDue(anomaly, time.now)) {
       dispatch(
         anomalyConfirmed({catId, anomalyId: anomaly.id, confirmedAt: time.now}),
@@ -97,9 +93,6 @@ const recordFinding =
 export const runDetection = (catId, changedEntries) => (dispatch, getState) => {
   dispatch(recheckAnomalies(catId, changedEntries));
   const state = getState();
-  if (selectIsImporting(state)) {
-    return;
-  }
   const time = {
     now: selectNow(state),
     utcOffsetMinutes: selectUtcOffsetMinutes(state),

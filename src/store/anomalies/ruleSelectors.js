@@ -16,6 +16,7 @@ import {
   selectUnloadedKeys,
   selectUnreadableKeys,
 } from '../storage/storageSlice';
+import {selectImportingCatIds} from '../sync/selectImportingCatIds';
 
 // Cached by partition, so that a tap filters only the month that it changed.
 const splitPartition = weakMapMemoize(partition => {
@@ -53,6 +54,9 @@ export const createRuleEvaluator = (state, catId) => (type, time) =>
 
 /** For how many days before `now` all of the cat's entries are in memory. */
 const selectLoadedDayCount = (state, catId, now) => {
+  if (selectImportingCatIds(state).includes(catId)) {
+    return 0;
+  }
   const isCatRow = rowKey => parseRowKey(rowKey).catKey === catId;
   const missingKeys = [
     selectUnloadedKeys(state).find(isCatRow),
@@ -63,6 +67,10 @@ const selectLoadedDayCount = (state, catId, now) => {
   );
   return Math.max(0, now - Math.max(...monthEndTimes)) / DAY_MS;
 };
+
+/** Whether every entry on which `anomaly` can depend is in memory. */
+export const selectCanRecheck = (state, {catId, detectedAt}) =>
+  selectLoadedDayCount(state, catId, detectedAt) * DAY_MS >= WEIGHT_WINDOW_MS;
 
 /** The types of the rules that run for the cat at `now`. */
 export const selectRuleTypes = (state, catId, now) => {

@@ -1,5 +1,9 @@
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
-import {householdLapsed, signedIn} from '../account/accountSlice';
+import {
+  householdLapsed,
+  householdRenewed,
+  signedIn,
+} from '../account/accountSlice';
 
 // The store's last answer about this phone's own subscription.
 export const entitlementSlice = createSlice({
@@ -34,9 +38,14 @@ export const entitlementSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addMatcher(isAnyOf(signedIn, householdLapsed), state => {
-      state.verifiedRenewsAt = null;
-    });
+    builder
+      // The owner may have renewed on another phone, in another store.
+      .addCase(householdRenewed, state => {
+        state.hasLapsed = false;
+      })
+      .addMatcher(isAnyOf(signedIn, householdLapsed), state => {
+        state.verifiedRenewsAt = null;
+      });
   },
 });
 

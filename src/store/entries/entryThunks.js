@@ -1,14 +1,15 @@
 import uuid from 'react-native-uuid';
-import {EMPTY_VISIT_DETAILS, isVisit} from '../../utils/entries';
+import {EMPTY_VISIT_DETAILS, isVisit, markHousehold} from '../../utils/entries';
 import {applyEdit} from '../../utils/merge';
-import {getMonth} from '../../utils/partitions';
+import {getCatKey, getMonth} from '../../utils/partitions';
 import {SECOND_MS} from '../../utils/time';
-import {selectUserId} from '../account/accountSlice';
+import {selectHouseholdId, selectUserId} from '../account/accountSlice';
 import {logButtonTapped, selectLastLogTapAt} from '../runtime/runtimeSlice';
 import {readClock} from '../runtime/runtimeThunks';
 import {parseRowKey} from '../storage/entryRows';
 import {loadHistory} from '../storage/loadThunks';
 import {selectUnloadedKeys} from '../storage/storageSlice';
+import {selectIsEntryShared} from '../sync/selectIsEntryShared';
 import {mergeEntries} from './mergeEntries';
 
 const REPEAT_TAP_MS = SECOND_MS;
@@ -39,7 +40,7 @@ export const saveEntries = entries => async (dispatch, getState) => {
 /** Stores a new entry, timed now unless `fields` has a time, and resolves to it. */
 export const addEntry = fields => async (dispatch, getState) => {
   const {now, utcOffsetMinutes} = dispatch(readClock());
-  const entry = {
+  const newEntry = {
     id: uuid.v4(),
     ...(isVisit(fields) && EMPTY_VISIT_DETAILS),
     at: now,
@@ -49,6 +50,7 @@ export const addEntry = fields => async (dispatch, getState) => {
     updatedAt: now,
     deleted: false,
   };
+  const entry = markHousehold(newEntry, selectHouseholdId(getState()));
   await dispatch(saveEntries([entry]));
   return entry;
 };
@@ -86,10 +88,14 @@ export const moveEntryToCat =
   (dispatch, getState, {entryIndex}) => {
     const {now} = dispatch(readClock());
     const entry = entryIndex.get(entryId);
-    const movedEntry = applyEdit(
-      entry,
-      {id: uuid.v4(), catId, authorId: selectUserId(getState())},
-      now,
+    // Two members who make the same move get the same id, and so one entry.
+    const id = uuid.v5(getCatKey(catId), entryId);
+    const fields = {...entry, id, catId, authorId: selectUserId(getState())};
+    const movedEntry = markHousehold(
+      applyEdit(entryIndex.get(id) ?? entry, fields, now),
+      selectIsEntryShared(getState(), entry)
+        ? selectHouseholdId(getState())
+        : null,
     );
     dispatch(mergeEntries([movedEntry, buildTombstone(entry, now)], 'user'));
     return movedEntry;

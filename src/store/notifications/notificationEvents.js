@@ -7,7 +7,11 @@ import {catSelected} from '../settings/settingsSlice';
 import {openStorage} from '../storage/loadThunks';
 import {flushWrites} from '../storage/writeThunks';
 import {syncInBackground} from '../sync/syncThunks';
-import {readPermission, reconcileNotifications} from './notificationThunks';
+import {
+  FAILURE_NOTIFICATION_ID,
+  readPermission,
+  reconcileNotifications,
+} from './notificationThunks';
 
 const FAILURE_NOTIFICATION_DELAY_MS = 5 * SECOND_MS;
 
@@ -16,7 +20,7 @@ const reportUnsavedPee =
   () =>
   (dispatch, getState, {notifications, clock}) =>
     notifications.schedule({
-      id: 'unsavedPee',
+      id: FAILURE_NOTIFICATION_ID,
       at: clock.getNow() + FAILURE_NOTIFICATION_DELAY_MS,
       title: t('notification.unsavedTitle'),
       body: t('notification.unsavedBody'),

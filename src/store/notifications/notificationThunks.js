@@ -8,10 +8,13 @@ import {
   selectHasAskedPermission,
   selectLastScheduled,
 } from './notificationsSlice';
-import {selectPeeNotifications} from './selectPeeNotifications';
+import {
+  MAX_SCHEDULED_COUNT,
+  selectPeeNotifications,
+} from './selectPeeNotifications';
 
-// Android keeps at most 50 pending notifications, and iOS 64.
-const MAX_SCHEDULED_COUNT = 50;
+// Every other notification has its cat's id.
+export const FAILURE_NOTIFICATION_ID = 'unsavedPee';
 
 export const readPermission =
   () =>
@@ -44,6 +47,17 @@ const selectIsStillValid = (state, catId, notification) => {
   );
 };
 
+const scheduleNotification =
+  notification =>
+  async (dispatch, getState, {notifications}) => {
+    await notifications.dismissDisplayed(notification.id);
+    await notifications.schedule(notification);
+    // All data may have been erased meanwhile.
+    if (selectCat(getState(), notification.id)) {
+      dispatch(notificationScheduled(notification));
+    }
+  };
+
 /** Makes the system's pending notifications match the state. */
 export const reconcileNotifications =
   () =>
@@ -58,7 +72,8 @@ export const reconcileNotifications =
         .filter(({at}) => at > clock.getNow())
         .slice(0, MAX_SCHEDULED_COUNT);
 
-      for (const catId of pendingIds) {
+      const catIds = pendingIds.filter(id => id !== FAILURE_NOTIFICATION_ID);
+      for (const catId of catIds) {
         const notification = expected.find(({id}) => id === catId);
         if (
           !upcoming.includes(notification) &&
@@ -71,10 +86,8 @@ export const reconcileNotifications =
         !pendingIds.includes(notification.id) ||
         notification !== selectLastScheduled(state, notification.id);
       await Promise.all(
-        upcoming.filter(needsScheduling).map(async notification => {
-          await notifications.dismissDisplayed(notification.id);
-          await notifications.schedule(notification);
-          dispatch(notificationScheduled(notification));
-        }),
+        upcoming
+          .filter(needsScheduling)
+          .map(notification => dispatch(scheduleNotification(notification))),
       );
     });

@@ -1,4 +1,4 @@
-import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {t} from '../../languages/i18n';
 import {isPee} from '../../utils/entries';
 import {getEpochDay, HOUR_MS} from '../../utils/time';
@@ -8,6 +8,9 @@ import {selectIsCatReadOnly} from '../entitlement/tierSelectors';
 import {selectLatestEntry} from '../entries/entrySelectors';
 import {selectFormatter, selectUtcOffsetMinutes} from '../runtime/runtimeSlice';
 import {selectLastSyncAt} from '../settings/settingsSlice';
+
+// Android keeps at most 50 pending notifications, and iOS 64.
+export const MAX_SCHEDULED_COUNT = 50;
 
 // Background sync is best effort, so another member may have logged since.
 const selectSharedBody = createSelector(
@@ -19,10 +22,12 @@ const selectSharedBody = createSelector(
           date: formatDay(getEpochDay(at, utcOffsetMinutes)),
           time: formatTime({at, utcOffsetMinutes}),
         }),
+  // The default cache would keep a result for every sync.
+  {memoize: lruMemoize},
 );
 
 // An unchanged notification is the same object, and is not scheduled again.
-const buildNotification = weakMapMemoize(
+const buildNotification = lruMemoize(
   (cat, lastPee, isReadOnly, sharedBody) => ({
     id: cat.id,
     at: lastPee.at + OVERDUE_HOURS * HOUR_MS,
@@ -30,6 +35,7 @@ const buildNotification = weakMapMemoize(
     body: sharedBody ?? t('notification.body'),
     actionTitle: isReadOnly ? null : t('notification.logPee'),
   }),
+  {maxSize: MAX_SCHEDULED_COUNT},
 );
 
 const selectPeeNotification = (state, cat) => {

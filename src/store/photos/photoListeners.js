@@ -11,6 +11,7 @@ import {
   selectNow,
 } from '../runtime/runtimeSlice';
 import {storageOpened} from '../storage/storageSlice';
+import {syncSucceeded} from '../sync/syncStatusSlice';
 import {photoDeleted, photosReleased, photosRequested} from './photosSlice';
 import {deleteReleasedPhotos} from './photoThunks';
 import {transferPhotos} from './photoTransfers';
@@ -61,7 +62,12 @@ export const photoListeners = [
   {actionCreator: entriesChanged, effect: trackEntryPhotos},
   {actionCreator: catsChanged, effect: trackCatPhotos},
   {
-    matcher: isAnyOf(photosReleased, importFinished, storageOpened),
+    matcher: isAnyOf(
+      photosReleased,
+      importFinished,
+      syncSucceeded,
+      storageOpened,
+    ),
     effect: (action, {dispatch}) => dispatch(deleteReleasedPhotos()),
   },
   {

@@ -2,6 +2,7 @@ import uuid from 'react-native-uuid';
 import {selectAllCats} from '../cats/catsSlice';
 import {selectIsImporting} from '../runtime/runtimeSlice';
 import {loadHistory} from '../storage/loadThunks';
+import {selectHasMoreToDownload} from '../sync/syncSlice';
 import {
   photoDeleted,
   photoReleaseHandled,
@@ -28,7 +29,10 @@ export const deleteReleasedPhotos =
     runTask('deleteReleasedPhotos', async () => {
       await dispatch(loadHistory());
       const state = getState();
-      if (state.photos.releasedIds.length === 0 || selectIsImporting(state)) {
+      // The record that names a photo may still be on its way.
+      const isPartial =
+        selectIsImporting(state) || selectHasMoreToDownload(state);
+      if (state.photos.releasedIds.length === 0 || isPartial) {
         return;
       }
       const records = [...selectAllCats(state), ...entryIndex.values()];

@@ -2,8 +2,10 @@ import {HOUR_MS, SECOND_MS} from '../../utils/time';
 import {selectIsSignedIn, selectUserId} from '../account/accountSlice';
 import {callApi} from '../account/callApi';
 import {selectIsPaid} from '../entitlement/tierSelectors';
+import {selectSessionGeneration} from '../sync/syncStatusSlice';
 import {
   photoFoundUnavailable,
+  photosReleased,
   photoStored,
   photoUpdated,
   remotePhotoDeleted,
@@ -15,13 +17,8 @@ import {
 const FIRST_RETRY_DELAY_MS = 30 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = HOUR_MS;
 
-// After one of these, the remaining transfers would fail in the same way.
-const BLOCKING_ERROR_CODES = [
-  'TIMEOUT',
-  'SIGN_IN_REQUIRED',
-  'STALE_RESPONSE',
-  'SUBSCRIPTION_REQUIRED',
-];
+// One failure may be about one photo. Several in a row are about the connection.
+const MAX_CONSECUTIVE_FAILURES = 3;
 
 // A remote key names the account, because only that account can reach the copy.
 const selectRemoteKey = (state, photoId) => `${selectUserId(state)}/${photoId}`;
@@ -53,9 +50,13 @@ const downloadPhoto =
     try {
       const base64 = await dispatch(callApi(api => api.downloadPhoto(id)));
       const localPath = await fileSystem.writePhoto(id, base64);
+      const wasDeletedMeanwhile = !getState().photos.missingById[id];
       dispatch(
         photoStored({id, localPath, remoteKey, uploadState: 'backed_up'}),
       );
+      if (wasDeletedMeanwhile) {
+        dispatch(photosReleased([id]));
+      }
     } catch (error) {
       if (error.code !== 'PHOTO_NOT_FOUND') {
         throw error;
@@ -87,15 +88,20 @@ const listTransfers = state => {
 
 /** Resolves to whether every transfer succeeded. */
 const runTransfers = () => async (dispatch, getState) => {
+  const generation = selectSessionGeneration(getState());
   let hasFailure = false;
+  let consecutiveFailures = 0;
   for (const transfer of listTransfers(getState())) {
+    const isSameSession = selectSessionGeneration(getState()) === generation;
+    if (!isSameSession || consecutiveFailures === MAX_CONSECUTIVE_FAILURES) {
+      break;
+    }
     try {
       await dispatch(transfer);
-    } catch (error) {
+      consecutiveFailures = 0;
+    } catch {
       hasFailure = true;
-      if (BLOCKING_ERROR_CODES.includes(error.code)) {
-        break;
-      }
+      consecutiveFailures += 1;
     }
   }
   return !hasFailure;

@@ -55,6 +55,11 @@ export const photosSlice = createSlice({
         key => key !== remoteKey,
       );
     },
+    backupsLost: state => {
+      for (const photo of Object.values(state.byId)) {
+        Object.assign(photo, {remoteKey: null, uploadState: 'local'});
+      }
+    },
     transfersFinished: (state, {payload: {failureCount, retryAt}}) => {
       state.failureCount = failureCount;
       state.retryAt = retryAt;
@@ -78,6 +83,7 @@ export const {
   photoReleaseHandled,
   photoDeleted,
   remotePhotoDeleted,
+  backupsLost,
   transfersFinished,
 } = photosSlice.actions;
 

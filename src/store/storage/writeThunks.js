@@ -22,9 +22,11 @@ export const flushWrites =
 
 export const eraseStorage =
   () =>
-  async (dispatch, getState, {writeBuffer, entryIndex}) => {
+  async (dispatch, getState, {storage, writeBuffer, entryIndex}) => {
     // A month still loading would otherwise reappear after the erase.
     await dispatch(loadHistory());
+    await storage.clear();
+    // A second clear removes whatever a write in flight has stored since.
     writeBuffer.stageClear();
     entryIndex.clear();
     dispatch(storageErased());

@@ -1,6 +1,10 @@
-import {isVisit, isWeight} from '../../utils/entries';
+import {isVisit, isWeight, markHousehold} from '../../utils/entries';
 import {isNewerOrTied} from '../../utils/merge';
-import {selectHousehold, selectHouseholdId} from '../account/accountSlice';
+import {
+  selectCatChoice,
+  selectHousehold,
+  selectHouseholdId,
+} from '../account/accountSlice';
 import {callApiAsMember} from '../account/callApi';
 import {catsChanged, selectCat} from '../cats/catsSlice';
 import {mergeEntries} from '../entries/mergeEntries';
@@ -12,13 +16,19 @@ import {accountInvalidated, syncProgressed} from './syncStatusSlice';
 
 const isCat = record => !isVisit(record) && !isWeight(record);
 
-// A private cat that the household also has is the same cat: it becomes shared.
+// A private cat that the household also has is the same cat. It becomes shared,
+// unless the owner left it unticked.
 const mergeServerCats = serverCats => (dispatch, getState) => {
   const householdId = selectHouseholdId(getState());
+  const {privateIds} = selectCatChoice(getState());
   const cats = serverCats.map(serverCat => {
     const localCat = selectCat(getState(), serverCat.id);
     const winner = isNewerOrTied(serverCat, localCat) ? serverCat : localCat;
-    return {...winner, householdId};
+    const isUnticked = privateIds.includes(serverCat.id);
+    return {
+      ...winner,
+      householdId: isUnticked ? localCat.householdId : householdId,
+    };
   });
   if (cats.length > 0) {
     dispatch(catsChanged({cats, source: 'sync'}));
@@ -33,16 +43,19 @@ const hasUnknownAuthor = (entries, {members}) =>
 
 // It has no await, so the cursor and its records reach the disk together.
 const applyResponse = (sentRecords, response) => (dispatch, getState) => {
-  const {cursor, changes, rejectedRecords} = response;
+  const {cursor, hasMore, changes, rejectedRecords} = response;
   // A record that was edited during the request is a new object, and stays queued.
   const sentIds = sentRecords
     .filter(record => dispatch(getRecord(record.id)) === record)
     .map(record => record.id);
   const rejectedIds = rejectedRecords.map(record => record.id);
-  const entries = [...changes.visits, ...changes.weights];
+  const householdId = selectHouseholdId(getState());
+  const entries = [...changes.visits, ...changes.weights].map(entry =>
+    markHousehold(entry, householdId),
+  );
 
   dispatch(readClock());
-  dispatch(batchAcknowledged({cursor, sentIds, rejectedIds}));
+  dispatch(batchAcknowledged({cursor, hasMore, sentIds, rejectedIds}));
   dispatch(mergeServerCats(changes.cats));
   dispatch(mergeEntries(entries, 'sync'));
   if (hasUnknownAuthor(entries, selectHousehold(getState()))) {

@@ -17,12 +17,7 @@ import {runSync} from './syncThunks';
 
 const queueChangedEntries = ({payload: {changes, source}}, {dispatch}) => {
   if (source !== 'sync') {
-    dispatch(
-      queueEntries(
-        changes.map(change => change.entry),
-        source,
-      ),
-    );
+    dispatch(queueEntries(changes.map(change => change.entry)));
   }
 };
 

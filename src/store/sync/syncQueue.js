@@ -4,8 +4,7 @@ import {
   getPartitionKey,
   parsePartitionKey,
 } from '../../utils/partitions';
-import {selectHouseholdId} from '../account/accountSlice';
-import {selectAllCats, selectCat} from '../cats/catsSlice';
+import {selectCat} from '../cats/catsSlice';
 import {
   selectAllPartitions,
   selectCatPartitions,
@@ -16,22 +15,18 @@ import {
   selectUnloadedKeys,
   selectUnreadableKeys,
 } from '../storage/storageSlice';
+import {selectIsEntryShared} from './selectIsEntryShared';
 import {
   partitionExpanded,
   partitionsQueued,
   recordsQueued,
+  selectIncompletePartitionKeys,
   selectQueuedIds,
   selectQueuedPartitionKeys,
 } from './syncSlice';
 
 // 500 records with the longest notes stay under the server's 2 MB limit.
 const UPLOAD_BATCH_SIZE = 500;
-
-/** In a household, the entries of shared cats and of an unknown cat sync. */
-export const selectIsCatShared = (state, catId) =>
-  catId === null
-    ? selectHouseholdId(state) !== null
-    : Boolean(selectCat(state, catId)?.householdId);
 
 export const selectWaitingChangeCount = createSelector(
   [selectQueuedIds, selectQueuedPartitionKeys, selectAllPartitions],
@@ -57,72 +52,70 @@ const selectStoredPartitionKeys = (state, catId) => {
   return [...loadedKeys, ...otherKeys];
 };
 
-// An unknown cat's entries from outside the household may be about a private
-// cat, so they are sent only once the phone has none.
-const selectHasPrivateCat = state =>
-  selectAllCats(state).some(cat => !cat.householdId);
+const selectSharedEntries = (state, entries) =>
+  entries.filter(entry => selectIsEntryShared(state, entry));
 
-/** Queues those of `entries` that are shared. `source` is 'user' or 'restore'. */
-export const queueEntries = (entries, source) => (dispatch, getState) => {
-  const state = getState();
-  const withholdsUnknownCat =
-    source === 'restore' && selectHasPrivateCat(state);
-  const shared = entries.filter(
-    ({catId}) =>
-      selectIsCatShared(state, catId) &&
-      !(catId === null && withholdsUnknownCat),
-  );
+export const queueEntries = entries => (dispatch, getState) => {
+  const shared = selectSharedEntries(getState(), entries);
   if (shared.length === 0) {
     return;
   }
   const hasRoom =
-    selectQueuedIds(state).length + shared.length <= UPLOAD_BATCH_SIZE;
-  // A whole month of the unknown cat would carry its withheld entries along.
-  const mustQueueIds =
-    selectHasPrivateCat(state) && shared.some(({catId}) => catId === null);
+    selectQueuedIds(getState()).length + shared.length <= UPLOAD_BATCH_SIZE;
   dispatch(
-    hasRoom || mustQueueIds
+    hasRoom
       ? recordsQueued(shared.map(entry => entry.id))
       : partitionsQueued(shared.map(getPartitionKey)),
   );
 };
 
-/** Queues the cats and all their entries. */
+/** Queues the cats with all their entries, and those of the unknown cat. */
 export const queueHistory = catIds => (dispatch, getState) => {
-  const state = getState();
-  const historyCatIds = selectHasPrivateCat(state) ? catIds : [...catIds, null];
-  const partitionKeys = historyCatIds.flatMap(catId =>
-    selectStoredPartitionKeys(state, catId),
+  const partitionKeys = [...catIds, null].flatMap(catId =>
+    selectStoredPartitionKeys(getState(), catId),
   );
   dispatch(recordsQueued(catIds));
   dispatch(partitionsQueued(partitionKeys));
 };
 
-/** The newest queued month that can be read, so that recent days arrive first. */
-const selectNextPartitionKey = state => {
-  const unreadableKeys = selectUnreadableKeys(state).map(
-    rowKey => parseRowKey(rowKey).partitionKey,
+const selectIsUnreadable = (state, partitionKey) =>
+  selectUnreadableKeys(state).some(
+    rowKey => parseRowKey(rowKey).partitionKey === partitionKey,
   );
+
+/** The newest queued month, so that recent days arrive first. */
+const selectNextPartitionKey = state => {
   const getMonth = partitionKey => parsePartitionKey(partitionKey).month;
-  return selectQueuedPartitionKeys(state)
-    .filter(key => !unreadableKeys.includes(key))
-    .reduce(
-      (newestKey, key) =>
-        newestKey === null || getMonth(key) > getMonth(newestKey)
-          ? key
-          : newestKey,
-      null,
-    );
+  const recoveredKeys = selectIncompletePartitionKeys(state).filter(
+    key => !selectIsUnreadable(state, key),
+  );
+  return [...selectQueuedPartitionKeys(state), ...recoveredKeys].reduce(
+    (newestKey, key) =>
+      newestKey === null || getMonth(key) > getMonth(newestKey)
+        ? key
+        : newestKey,
+    null,
+  );
 };
 
 const refillQueue = () => (dispatch, getState) => {
   while (selectQueuedIds(getState()).length < UPLOAD_BATCH_SIZE) {
-    const partitionKey = selectNextPartitionKey(getState());
+    const state = getState();
+    const partitionKey = selectNextPartitionKey(state);
     if (partitionKey === null) {
       return;
     }
-    const ids = selectPartition(getState(), partitionKey).map(({id}) => id);
-    dispatch(partitionExpanded({partitionKey, ids}));
+    const entries = selectSharedEntries(
+      state,
+      selectPartition(state, partitionKey),
+    );
+    dispatch(
+      partitionExpanded({
+        partitionKey,
+        ids: entries.map(entry => entry.id),
+        isIncomplete: selectIsUnreadable(state, partitionKey),
+      }),
+    );
   }
 };
 

@@ -3,10 +3,14 @@ import {householdLeft} from '../account/accountSlice';
 
 const initialState = {
   cursor: 0,
+  // Whether the server had more changes than the last response held.
+  hasMore: false,
   // Ids of cats and entries that wait for upload, oldest change first.
   queuedIds: [],
   // Whole months that wait behind them, so that the queue stays small.
   queuedPartitionKeys: [],
+  // Months that were sent while partly unreadable, and are sent again once read.
+  incompletePartitionKeys: [],
   rejectedIds: [],
 };
 
@@ -32,13 +36,25 @@ export const syncSlice = createSlice({
         partitionKeys,
       );
     },
-    partitionExpanded: (state, {payload: {partitionKey, ids}}) => {
+    partitionExpanded: (
+      state,
+      {payload: {partitionKey, ids, isIncomplete}},
+    ) => {
+      const updateValues = isIncomplete ? addValues : removeValues;
+      state.incompletePartitionKeys = updateValues(
+        state.incompletePartitionKeys,
+        [partitionKey],
+      );
       state.queuedPartitionKeys = removeValues(state.queuedPartitionKeys, [
         partitionKey,
       ]);
       state.queuedIds = addValues(state.queuedIds, ids);
     },
-    batchAcknowledged: (state, {payload: {cursor, sentIds, rejectedIds}}) => {
+    batchAcknowledged: (
+      state,
+      {payload: {cursor, hasMore, sentIds, rejectedIds}},
+    ) => {
+      state.hasMore = hasMore;
       state.cursor = cursor;
       if (sentIds.length > 0) {
         state.queuedIds = removeValues(state.queuedIds, sentIds);
@@ -69,4 +85,7 @@ export const selectCursor = state => state.sync.cursor;
 export const selectQueuedIds = state => state.sync.queuedIds;
 export const selectQueuedPartitionKeys = state =>
   state.sync.queuedPartitionKeys;
+export const selectIncompletePartitionKeys = state =>
+  state.sync.incompletePartitionKeys;
+export const selectHasMoreToDownload = state => state.sync.hasMore;
 export const selectRejectedIds = state => state.sync.rejectedIds;

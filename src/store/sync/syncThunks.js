@@ -66,7 +66,7 @@ const syncHousehold = () => async (dispatch, getState) => {
   dispatch(syncSucceeded(selectNow(state)));
   // The server accepted the sync, so a subscription that looks over was renewed.
   if (
-    selectIsHouseholdLapsed(state) ||
+    state.account.isHouseholdLapsed ||
     selectHousehold(state).subscriptionExpiresAt <= selectNow(state)
   ) {
     dispatch(householdRenewed());
@@ -136,7 +136,7 @@ export const refreshAndSync = () => dispatch => {
 
 /** Resolves once the result is on disk, since the system may then stop the app. */
 export const syncInBackground = () => async (dispatch, getState) => {
-  if ((await dispatch(openStorage())) && selectCanExchange(getState())) {
+  if ((await dispatch(openStorage())) && selectHousehold(getState())) {
     await dispatch(runSync());
     await dispatch(reconcileNotifications());
     await dispatch(flushWrites());

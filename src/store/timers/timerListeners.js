@@ -1,5 +1,5 @@
 import {createChangePredicate} from '../createChangePredicate';
-import {selectIsForeground, selectIsImporting} from '../runtime/runtimeSlice';
+import {selectIsForeground} from '../runtime/runtimeSlice';
 import {
   phoneVibrated,
   selectVibratedVisitTimes,
@@ -9,7 +9,7 @@ import {selectTimers} from './timerSelectors';
 // The last visit's time identifies one crossing into red, across restarts too.
 const vibrateForNewRedTimers = (action, {dispatch, getState, extra}) => {
   const state = getState();
-  if (!selectIsForeground(state) || selectIsImporting(state)) {
+  if (!selectIsForeground(state)) {
     return;
   }
   const vibratedVisitTimes = selectVibratedVisitTimes(state);
@@ -27,11 +27,7 @@ const vibrateForNewRedTimers = (action, {dispatch, getState, extra}) => {
 
 export const timerListeners = [
   {
-    predicate: createChangePredicate(
-      selectTimers,
-      selectIsForeground,
-      selectIsImporting,
-    ),
+    predicate: createChangePredicate(selectTimers, selectIsForeground),
     effect: vibrateForNewRedTimers,
   },
 ];

@@ -6,6 +6,8 @@ import {selectSoleWritableCat} from '../entitlement/tierSelectors';
 import {findLatestEntry, selectAllPartitions} from '../entries/entrySelectors';
 import {selectNow} from '../runtime/runtimeSlice';
 import {selectTileCatIds} from '../settings/settingsSlice';
+import {selectIsHistoryLoaded} from '../storage/storageSlice';
+import {selectImportingCatIds} from '../sync/selectImportingCatIds';
 
 const buildTimer = weakMapMemoize((catPartitions, now) => {
   const findLastTime = predicate =>
@@ -21,13 +23,30 @@ const buildTimer = weakMapMemoize((catPartitions, now) => {
 
 /** One timer for each active cat. A read-only cat's timer is never red. */
 export const selectTimers = createSelector(
-  [selectActiveCats, selectAllPartitions, selectSoleWritableCat, selectNow],
-  (cats, partitionsByCat, soleWritableCat, now) =>
+  [
+    selectActiveCats,
+    selectAllPartitions,
+    selectSoleWritableCat,
+    selectImportingCatIds,
+    selectIsHistoryLoaded,
+    selectNow,
+  ],
+  (
+    cats,
+    partitionsByCat,
+    soleWritableCat,
+    importingIds,
+    isHistoryLoaded,
+    now,
+  ) =>
     cats.map(cat => {
       const timer = buildTimer(partitionsByCat[cat.id], now);
+      const isLoading = importingIds.includes(cat.id)
+        ? timer.status !== 'normal'
+        : timer.status === 'empty' && !isHistoryLoaded;
       const isReadOnly = soleWritableCat !== null && soleWritableCat !== cat;
-      const isRed = timer.status === 'overdue' && !isReadOnly;
-      return {...timer, cat, isReadOnly, isRed};
+      const isRed = timer.status === 'overdue' && !isReadOnly && !isLoading;
+      return {...timer, cat, isLoading, isReadOnly, isRed};
     }),
 );
 

@@ -1,3 +1,4 @@
+import {isInFuture} from '../entries';
 import {getEpochDay, HOUR_MS} from '../time';
 
 // A stored anomaly is one episode: the detections of one type for one cat until
@@ -51,8 +52,11 @@ export const findEpisode = (anomalies, finding, time, evaluateRule) => {
   const {type, onsetAt} = finding;
   if (type === 'no_pee') {
     // This episode ends with the next pee, so the last pee identifies it.
-    return anomalies.findLast(
-      anomaly => anomaly.type === type && anomaly.onsetAt === onsetAt,
+    return anomalies.find(
+      anomaly =>
+        anomaly.type === type &&
+        anomaly.onsetAt === onsetAt &&
+        !isInFuture(anomaly.detectedAt, time.now),
     );
   }
   // An anomaly from a clock that was set far ahead must not absorb new ones.
@@ -66,9 +70,10 @@ export const findEpisode = (anomalies, finding, time, evaluateRule) => {
     : undefined;
 };
 
-/** Whether continuing `anomaly` at `now` takes a replay. */
-export const isConfirmationDue = (anomaly, now) =>
-  now - anomaly.confirmedAt > EPISODE_GAP_MS;
+/** Once a day is enough to date the episode for the report, and to bound replays. */
+export const isConfirmationDue = ({confirmedAt, utcOffsetMinutes}, now) =>
+  getEpochDay(now, utcOffsetMinutes) >
+  getEpochDay(confirmedAt, utcOffsetMinutes);
 
 /** A dismissal covers only the entries that the banner showed at the time. */
 export const isDismissed = (anomaly, finding) =>
