@@ -103,3 +103,13 @@ export const readPage = async (
   );
   return rows[0] ?? null;
 };
+
+/** Returns the last revision of the gap that follows `afterRevision`. */
+export const findGapEnd = async (database, {householdId, afterRevision}) => {
+  const {rows} = await database.query(
+    `SELECT coalesce(min(revision) - 1, $2) AS revision
+     FROM records WHERE household_id = $1 AND revision > $2`,
+    [householdId, afterRevision],
+  );
+  return rows[0].revision;
+};

@@ -4,7 +4,12 @@ import {ApiError} from '../http/errors.js';
 import {claimNewPhotos, findErasedPhotos} from '../photos/photoOwnerQueries.js';
 import {parseChanges} from './parseChanges.js';
 import {serializeSyncResponse} from './serializeSyncResponse.js';
-import {readConflicts, readPage, writeRecords} from './syncQueries.js';
+import {
+  findGapEnd,
+  readConflicts,
+  readPage,
+  writeRecords,
+} from './syncQueries.js';
 
 // About 300 kB, which a slow mobile link carries within the app's 15 s timeout.
 const REVISIONS_PER_PAGE = 1000;
@@ -69,8 +74,7 @@ export const createSyncService = ({database}) => {
       : readConflicts(database, {householdId, cursor, uploads});
   };
 
-  const pullRecords = async ({householdId, userId, baseRevision}, cursor) => {
-    const afterRevision = Math.max(cursor, baseRevision);
+  const pullRecords = async ({householdId, userId}, afterRevision) => {
     const lastRevision = afterRevision + REVISIONS_PER_PAGE;
     const page = await readPage(database, {
       householdId,
@@ -82,6 +86,15 @@ export const createSyncService = ({database}) => {
       throw createHouseholdNotFoundError();
     }
     const {revision, ...jsonByType} = page;
+    const isEmpty = Object.values(jsonByType).every(json => json === null);
+    // A changed record leaves its old revision unused, so gaps can be long.
+    if (isEmpty && lastRevision < revision) {
+      const gapEnd = await findGapEnd(database, {
+        householdId,
+        afterRevision: lastRevision,
+      });
+      return pullRecords({householdId, userId}, gapEnd);
+    }
     return {
       cursor: Math.min(lastRevision, revision),
       latestCursor: revision,

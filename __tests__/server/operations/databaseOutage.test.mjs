@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {replaceDatabaseName, runSql} from '../../../dev/server/postgres.js';
+import {createDatabase} from '../../../server/database/database.js';
 import {buildVisit} from '../../support/buildRecords.js';
 import {createTestClient, formatStatus} from '../support/testClient.mjs';
 
@@ -54,4 +55,18 @@ test('sync works again after an outage, without a restart', async () => {
   const {body} = await owner.sync(changes);
 
   assert.equal(body.changes.visits.length, 1);
+});
+
+test('a connection lost in a transaction rejects it without ending the process', async context => {
+  const database = createDatabase({
+    databaseUrl: client.variables.DATABASE_URL,
+    onConnectionError: context.mock.fn(),
+  });
+  context.after(database.close);
+
+  const result = database.runTransaction(({query}) =>
+    query('SELECT pg_terminate_backend(pg_backend_pid())'),
+  );
+
+  await assert.rejects(result, {code: 'DATABASE_UNAVAILABLE'});
 });

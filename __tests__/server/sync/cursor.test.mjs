@@ -61,6 +61,21 @@ test('pages report their progress toward latestCursor', async () => {
   );
 });
 
+test('a download skips revisions whose records were all edited since', async () => {
+  const {owner, member} = await client.createFamily();
+  const visits = buildVisits(1000);
+  for (const updatedAt of [1000, 2000, 3000]) {
+    await owner.sync({visits: visits.map(visit => ({...visit, updatedAt}))});
+  }
+
+  const pages = await pullAllPages(member);
+
+  assert.deepEqual(
+    pages.map(({changes}) => changes.visits.length),
+    [1000],
+  );
+});
+
 test('a new member receives all of 50,000 visits whose upload was interrupted', async () => {
   const {owner, household} = await client.createFamily();
   const batches = Array.from({length: 50}, () => buildVisits(1000));
