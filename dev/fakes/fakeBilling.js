@@ -1,4 +1,5 @@
 import {createServiceError} from '../../src/services/serviceError.js';
+import {FREE_ENTITLEMENT} from '../../src/utils/tiers.js';
 import {DAY_MS} from '../../src/utils/time.js';
 import {createEmitter} from './emitter.js';
 
@@ -7,14 +8,6 @@ const PLANS = [
   {plan: 'yearly', price: '$24.99'},
 ];
 const PERIOD_DAYS = {monthly: 30, yearly: 365};
-const FREE_ENTITLEMENT = {
-  tier: 'free',
-  plan: null,
-  renewsAt: null,
-  autoRenew: false,
-  platform: null,
-  purchaseToken: null,
-};
 
 export const createFakeBilling = (clock, {onChange} = {}) => {
   const {subscribe, emit} = createEmitter();

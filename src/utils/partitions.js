@@ -29,7 +29,7 @@ export const listPartitionsBetween = (catPartitions, firstMonth, lastMonth) =>
     .map(month => catPartitions[month]);
 
 // The id breaks ties, so that every phone lists entries in the same order.
-export const compareEntries = (first, second) =>
+const compareEntries = (first, second) =>
   first.at - second.at || (first.id < second.id ? -1 : 1);
 
 /**

@@ -2,6 +2,15 @@ import {DAY_MS, HOUR_MS} from './time';
 
 export const FREE_HISTORY_DAYS = 30;
 
+export const FREE_ENTITLEMENT = {
+  tier: 'free',
+  plan: null,
+  renewsAt: null,
+  autoRenew: false,
+  platform: null,
+  purchaseToken: null,
+};
+
 const OFFLINE_GRACE_MS = 7 * DAY_MS;
 const FISH_LEAD_MS = 48 * HOUR_MS;
 // Play's estimate and the server's figure for one renewal can differ by days.

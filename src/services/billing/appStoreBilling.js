@@ -1,16 +1,12 @@
 import {PRODUCT_IDS} from '@pawtally/records';
 import {Linking} from 'react-native';
+import {FREE_ENTITLEMENT} from '../../utils/tiers';
 import {createServiceError} from '../serviceError';
 import {
   buildAppStoreEntitlement,
   deriveAppStoreEntitlement,
 } from './appStoreEntitlement';
-import {
-  ALL_PRODUCT_IDS,
-  FREE_ENTITLEMENT,
-  listPlans,
-  requireProducts,
-} from './plans';
+import {ALL_PRODUCT_IDS, listPlans, requireProducts} from './plans';
 import {subscribeToPurchases} from './purchaseEvents';
 
 const MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';

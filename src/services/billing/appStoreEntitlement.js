@@ -1,5 +1,6 @@
+import {FREE_ENTITLEMENT} from '../../utils/tiers';
 import {createServiceError} from '../serviceError';
-import {FREE_ENTITLEMENT, getPlan} from './plans';
+import {getPlan} from './plans';
 
 const PAID_STATES = ['subscribed', 'inGracePeriod'];
 const UNPAID_STATES = ['revoked', 'inBillingRetryPeriod'];

@@ -5,15 +5,6 @@ const PLANS = Object.keys(PRODUCT_IDS);
 
 export const ALL_PRODUCT_IDS = Object.values(PRODUCT_IDS);
 
-export const FREE_ENTITLEMENT = {
-  tier: 'free',
-  plan: null,
-  renewsAt: null,
-  autoRenew: false,
-  platform: null,
-  purchaseToken: null,
-};
-
 export const getPlan = productId =>
   PLANS.find(plan => PRODUCT_IDS[plan] === productId);
 

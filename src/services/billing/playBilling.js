@@ -1,11 +1,7 @@
 import {PRODUCT_IDS} from '@pawtally/records';
 import {Linking} from 'react-native';
-import {
-  ALL_PRODUCT_IDS,
-  FREE_ENTITLEMENT,
-  listPlans,
-  requireProducts,
-} from './plans';
+import {FREE_ENTITLEMENT} from '../../utils/tiers';
+import {ALL_PRODUCT_IDS, listPlans, requireProducts} from './plans';
 import {createPlayClient, createPlayError, RESPONSE_CODES} from './playClient';
 import {
   buildPlayEntitlement,

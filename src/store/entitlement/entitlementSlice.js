@@ -1,4 +1,5 @@
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {FREE_ENTITLEMENT} from '../../utils/tiers';
 import {
   householdLapsed,
   householdRenewed,
@@ -9,12 +10,7 @@ import {
 export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState: {
-    tier: 'free',
-    plan: null,
-    renewsAt: null,
-    autoRenew: false,
-    platform: null,
-    purchaseToken: null,
+    ...FREE_ENTITLEMENT,
     // The server's figure. Null until it has this purchase for this account.
     verifiedRenewsAt: null,
     fishShownFor: null,
