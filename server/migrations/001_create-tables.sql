@@ -45,6 +45,9 @@ CREATE TABLE subscriptions (
   next_check_at timestamptz NOT NULL,
   CONSTRAINT one_account_per_purchase UNIQUE (platform, purchase_id)
 );
+-- Google Play forgets replaced tokens after 60 days, which can give a current
+-- token a new purchase_id. A whole token is too long for an index.
+CREATE UNIQUE INDEX one_account_per_token ON subscriptions (md5(purchase_token));
 
 CREATE TABLE households (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -104,6 +107,10 @@ CREATE TABLE photo_owners (
 CREATE INDEX ON photo_owners (user_id);
 
 -- Photos of deleted accounts, so that a late edit cannot restore a reference.
+-- Kept per household, so that a phone that outlives its account can share its
+-- photos in a new one.
 CREATE TABLE erased_photos (
-  photo_id uuid PRIMARY KEY
+  household_id uuid NOT NULL REFERENCES households ON DELETE CASCADE,
+  photo_id uuid NOT NULL,
+  PRIMARY KEY (household_id, photo_id)
 );
