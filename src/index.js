@@ -2,7 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useSelector} from 'react-redux';
-import {DoubleTapGuard} from './components/DoubleTapGuard';
+import {DoubleTapGuard} from './components/common/DoubleTapGuard';
 import {TabBar} from './components/TabBar';
 import {useHomeOnNotification} from './hooks/useHomeOnNotification';
 import {useWriteFailureToast} from './hooks/useWriteFailureToast';

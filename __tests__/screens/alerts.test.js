@@ -34,7 +34,7 @@ describe('with blood for Tabby and a newer no_pee for Miso', () => {
   });
 
   test('the count opens and closes the other', async () => {
-    await press('Show 1 more alert');
+    await press('Show 1 urgent alert');
     expect(queryHeading('Blood logged for Tabby')).toBeVisible();
 
     await press('Show fewer alerts');

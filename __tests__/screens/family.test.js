@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {randomUUID} from 'node:crypto';
 import {selectHousehold} from '../../src/store/account/accountSlice';
+import {leaveHousehold} from '../../src/store/account/householdThunks';
 import {addEntry} from '../../src/store/entries/entryThunks';
 import {buildCat, buildVisit, buildVisits} from '../support/buildRecords';
 import {
@@ -180,4 +182,32 @@ test('the sheet says that an entry of an unknown cat is shared', async () => {
   await press('Poop');
 
   expect(screen.getByText(/It is shared with your household/)).toBeVisible();
+});
+
+test('a member is told when the household ends', async () => {
+  const {owner, member} = await startWithOneVisit();
+  await owner.dispatch(leaveHousehold());
+
+  await launchPhone(member);
+
+  expect(screen.getByText('You are no longer in the household')).toBeVisible();
+});
+
+test('a member is asked before signing out', async () => {
+  await launchPhone((await startWithOneVisit()).member);
+
+  await openTab('Settings');
+  await press('Sign out');
+
+  expect(screen.getByRole('heading', {name: 'Sign out?'})).toBeVisible();
+});
+
+test("a member cannot remove another member's photo", async () => {
+  const entries = [buildVisit({catId: tabby.id, photoId: randomUUID()})];
+  await launchPhone((await startHousehold({cats: [tabby], entries})).member);
+
+  await press(/^Pee, 8:00 AM, Photo/);
+  await press('Open photo');
+
+  expect(screen.queryByRole('button', {name: 'Remove photo'})).toBeNull();
 });

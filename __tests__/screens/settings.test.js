@@ -81,6 +81,16 @@ test.each([
   expect(screen.getByRole('alert', {name: message})).toBeVisible();
 });
 
+test('a first sign-in does not say that a household has ended', async () => {
+  const {backend} = await openSettings();
+
+  await press('Sign in');
+  await completeSignIn(backend, 'ana@example.com');
+  await openTab('Home');
+
+  expect(screen.queryByText('You are no longer in the household')).toBeNull();
+});
+
 test('signing out keeps the logs', async () => {
   const {backend} = await openSettings();
   await press('Sign in');

@@ -32,6 +32,10 @@ describe('after a lapse', () => {
     ).toHaveStyle({backgroundColor: '#222222'});
   });
 
+  test('the writable cat is selected', () => {
+    expect(screen.getByRole('heading', {name: 'Log for Miso'})).toBeVisible();
+  });
+
   test('a read-only cat has no log buttons', async () => {
     await press(/^Tabby/, 'radio');
 

@@ -71,3 +71,12 @@ test("assigning an entry starts that cat's timer at the entry's time", async () 
 
   expect(screen.getByRole('radio', {name: /^Miso, 4 hours/})).toBeVisible();
 });
+
+test('returning to the app selects a real cat again', async () => {
+  const {resumeAt} = await logForUnknownCat();
+  await press('Save');
+
+  await resumeAt('2027-03-30T18:00:00Z');
+
+  expect(screen.getByRole('heading', {name: 'Log for Tabby'})).toBeVisible();
+});

@@ -52,6 +52,7 @@ test('the second tap of a double tap chooses no chip', async () => {
 
   await userEvent.press(screen.getByRole('button', {name: 'Pee'}));
   await advanceTimers(0);
+  await advanceTimers(800);
   await press('Diarrhea', 'checkbox');
 
   expect(screen.getByRole('checkbox', {name: 'Diarrhea'})).not.toBeChecked();
@@ -180,6 +181,16 @@ test('the kind can be changed', async () => {
   await press('Save');
 
   expect(screen.getByText('0 pees · 1 poop')).toBeVisible();
+});
+
+test('a vomit corrected to a pee no longer counts as a vomit', async () => {
+  await renderApp({cats: [tabby]});
+  await press('Vomit');
+
+  await press(/change cat or kind/);
+  await press('Pee', 'radio');
+
+  expect(screen.getByRole('checkbox', {name: 'Vomit'})).not.toBeChecked();
 });
 
 describe('moved to another cat', () => {

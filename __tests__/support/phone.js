@@ -5,6 +5,7 @@ import {createFakeBackend} from '../../dev/fakes/fakeBackend';
 import {createFakeServices} from '../../dev/fakes/fakeServices';
 import {saveCats} from '../../src/store/cats/catThunks';
 import {createStore} from '../../src/store/createStore';
+import {refreshEntitlement} from '../../src/store/entitlement/entitlementThunks';
 import {mergeEntries} from '../../src/store/entries/mergeEntries';
 import {openStorage} from '../../src/store/storage/loadThunks';
 import {flushWrites} from '../../src/store/storage/writeThunks';
@@ -55,6 +56,7 @@ export const createPhone = async ({
   if (cats.length > 0) {
     const store = createStore(services);
     await store.dispatch(openStorage());
+    await store.dispatch(refreshEntitlement());
     store.dispatch(saveCats(cats));
     store.dispatch(mergeEntries(entries, 'restore'));
     await store.dispatch(flushWrites());

@@ -12,8 +12,8 @@ const WINDOW_METRICS = {
   insets: {top: 47, left: 0, right: 0, bottom: 34},
 };
 
-// Longer than a screen transition and than the double-tap guard.
-const SETTLE_DURATION_MS = 400;
+// Enough for a screen transition and the double-tap guard.
+const SETTLE_DURATION_MS = 1000;
 
 // As on a phone, a native animation reports its final value. Without that, a
 // sheet that fades in would stay transparent.

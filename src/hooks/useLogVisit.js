@@ -19,7 +19,10 @@ export const useUndoToast = () => {
       }),
       action: {
         label: t('common.undo'),
-        onPress: () => dispatch(deleteEntry(entry.id)),
+        onPress: () => {
+          dispatch(deleteEntry(entry.id));
+          showToast({message: t('entry.undone')});
+        },
       },
     });
 };

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {selectIsOwner} from '../store/account/accountSlice';
 import {selectNow} from '../store/runtime/runtimeSlice';
 import {selectLastSyncAt} from '../store/settings/settingsSlice';
 import {selectSyncState} from '../store/sync/selectSyncState';
@@ -15,6 +16,9 @@ export const useSyncSummary = () => {
   const lastSyncAt = useSelector(selectLastSyncAt);
   const waitingCount = useSelector(selectWaitingChangeCount);
   const rejectedCount = useSelector(selectRejectedIds).length;
+  const isOwner = useSelector(selectIsOwner);
+  const titleKey =
+    syncState === 'lapsed' && isOwner ? 'ownerLapsed' : syncState;
 
   const details = [
     lastSyncAt === null
@@ -27,7 +31,7 @@ export const useSyncSummary = () => {
   ];
   return {
     syncState,
-    title: t(`sync.states.${syncState}`),
+    title: t(`sync.states.${titleKey}`),
     detail: details.filter(Boolean).join(' · '),
   };
 };

@@ -70,7 +70,11 @@ export const DayDetailScreen = ({route, navigation}) => {
       ) : (
         <Progress label={t('calendar.loading')} />
       )}
-      {entries.length > 0 && <EntryList entries={entries} />}
+      {entries.length > 0 && (
+        <Section title={cat.name}>
+          <EntryList entries={entries} />
+        </Section>
+      )}
       {unknownCatEntries.length > 0 && (
         <Section title={t('entry.catUnknown')}>
           <EntryList entries={unknownCatEntries} />

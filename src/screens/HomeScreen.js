@@ -8,6 +8,7 @@ import {NoCats} from '../components/cats/NoCats';
 import {HeaderLink, TabHeader} from '../components/common/Header';
 import {Row} from '../components/common/Row';
 import {Screen} from '../components/common/Screen';
+import {SharingEndedBanner} from '../components/family/SharingEndedBanner';
 import {SyncBanner} from '../components/family/SyncBanner';
 import {LogPanel} from '../components/home/LogPanel';
 import {ReadOnlyBanner} from '../components/home/ReadOnlyBanner';
@@ -16,6 +17,7 @@ import {TimerTiles} from '../components/home/TimerTiles';
 import {TodaySummary} from '../components/home/TodaySummary';
 import {UnassignedLink} from '../components/home/UnassignedLink';
 import {StorageBanners} from '../components/storage/StorageBanners';
+import {useScrollToNewAlert} from '../hooks/useScrollToNewAlert';
 import {
   selectIsUnknownCatSelected,
   selectSelectedCat,
@@ -27,10 +29,14 @@ export const HomeScreen = ({navigation}) => {
   const selectedCat = useSelector(selectSelectedCat);
   const isUnknownCatSelected = useSelector(selectIsUnknownCatSelected);
   const hasHiddenRedTimer = useSelector(selectHasHiddenRedTimer);
+  const scrollRef = useScrollToNewAlert();
 
   if (!selectedCat) {
     return (
-      <Screen isTab header={<TabHeader title={t('common.tabs.Home')} />}>
+      <Screen
+        isTab
+        scrollRef={scrollRef}
+        header={<TabHeader title={t('common.tabs.Home')} />}>
         <StorageBanners />
         <SyncBanner />
         <NoCats />
@@ -56,11 +62,16 @@ export const HomeScreen = ({navigation}) => {
   );
 
   return (
-    <Screen isTab header={header} footer={<LogPanel cat={cat} />}>
+    <Screen
+      isTab
+      scrollRef={scrollRef}
+      header={header}
+      footer={<LogPanel cat={cat} />}>
       <AlertCards />
       <StorageBanners />
-      <SyncBanner />
       <UnassignedLink />
+      <SyncBanner />
+      <SharingEndedBanner />
       <TimerTiles selectedCatId={cat?.id} />
       <ReadOnlyBanner />
       {cat && <TodaySummary cat={cat} />}

@@ -12,6 +12,7 @@ import {useConfirmation} from '../contexts/ConfirmContext';
 import {useCloseScreen} from '../hooks/useCloseScreen';
 import {useCloseWhenDeleted} from '../hooks/useCloseWhenDeleted';
 import {usePhotoUri} from '../hooks/usePhotoUri';
+import {selectHouseholdId} from '../store/account/accountSlice';
 import {selectEntry} from '../store/entries/entrySelectors';
 import {editEntry} from '../store/entries/entryThunks';
 import {photosRequested} from '../store/photos/photosSlice';
@@ -27,6 +28,9 @@ export const PhotoScreen = ({route}) => {
   const visit = useSelector(state => selectEntry(state, catId, entryId));
   const photoId = visit?.photoId;
   const uri = usePhotoUri(photoId);
+  const isInHousehold = useSelector(selectHouseholdId) !== null;
+  // In a household, a photo that this phone lacks may be another member's.
+  const canRemove = Boolean(uri) || !isInHousehold;
   useCloseWhenDeleted(visit === null);
 
   // The user's other phone may have uploaded it since the server was last asked.
@@ -54,11 +58,13 @@ export const PhotoScreen = ({route}) => {
   };
 
   const footer = photoId ? (
-    <Button
-      variant="dangerLink"
-      label={t('photo.remove')}
-      onPress={confirmRemoval}
-    />
+    canRemove && (
+      <Button
+        variant="dangerLink"
+        label={t('photo.remove')}
+        onPress={confirmRemoval}
+      />
+    )
   ) : (
     <PhotoButtons onPick={attachPhoto} />
   );

@@ -130,3 +130,14 @@ test('the report has the anomalies whose episodes overlap the range', () => {
     }).anomalies,
   ).toMatchObject([{type: 'gradual_rise'}, {type: 'blood'}]);
 });
+
+test('a long range does not end with an unlogged bar for today alone', () => {
+  const history = [
+    buildVisit({at: '2027-03-29T08:00:00Z'}),
+    buildVisit({at: '2027-03-30T08:00:00Z'}),
+  ];
+
+  const {pees} = buildTestReport({firstDate: '2026-03-31', history});
+
+  expect(pees.bars.at(-1).peeCount).toBe(1);
+});

@@ -60,6 +60,7 @@ export const DetailHeader = ({title, action, onBack}) => {
       <AppText
         role="heading"
         variant="subheading"
+        numberOfLines={2}
         maxFontSizeMultiplier={theme.maxBarFontScale}
         style={styles.detailTitle}>
         {title}

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {theme} from '../../styles/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -21,14 +22,16 @@ export const ListRow = ({
   ...touchableProps
 }) => {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.text}>
         <AppText variant="label" tone={tone}>
           {title}
         </AppText>
         {detail ? <AppText variant="caption">{detail}</AppText> : null}
+        {isLargeText && !onPress && trailing}
       </View>
     </>
   );
@@ -36,7 +39,7 @@ export const ListRow = ({
     return (
       <View style={styles.row}>
         {content}
-        {trailing}
+        {!isLargeText && trailing}
       </View>
     );
   }

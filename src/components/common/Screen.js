@@ -15,6 +15,7 @@ export const Screen = ({
   footer,
   isTab = false,
   scrolls = true,
+  scrollRef,
   children,
 }) => {
   // Left enabled, KeyboardAvoidingView keeps a gap on edge-to-edge Android.
@@ -30,6 +31,7 @@ export const Screen = ({
         {header}
         {scrolls ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>
             {children}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {theme} from '../../styles/theme';
 import {AppText} from './AppText';
 import {ErrorText} from './ErrorText';
@@ -15,6 +16,8 @@ export const TextField = ({
   ...inputProps
 }) => {
   const [isFocused, setIsFocused] = useState(false);
+  // Beside large text, a suffix would leave room for one word on each line.
+  const isSuffixHidden = useIsLargeText() && inputProps.multiline;
   return (
     <View style={styles.field}>
       {!isLabelHidden && <AppText variant="small">{label}</AppText>}
@@ -36,7 +39,9 @@ export const TextField = ({
             style={styles.input}
             {...inputProps}
           />
-          {suffix && <AppText variant="caption">{suffix}</AppText>}
+          {suffix && !isSuffixHidden && (
+            <AppText variant="caption">{suffix}</AppText>
+          )}
         </Row>
         {accessory}
       </Row>

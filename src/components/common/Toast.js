@@ -29,6 +29,7 @@ export const Toast = ({message, isError, action, onHide}) => {
         <AppText
           variant="small"
           tone="body"
+          numberOfLines={2}
           maxFontSizeMultiplier={theme.maxBarFontScale}>
           {message}
         </AppText>

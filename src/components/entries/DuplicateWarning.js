@@ -2,7 +2,7 @@ import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {useAuthorName} from '../../hooks/useAuthorName';
-import {useFormatter} from '../../hooks/useFormatter';
+import {useEntryTime} from '../../hooks/useEntryTime';
 import {selectEntriesForDays} from '../../store/entries/entrySelectors';
 import {deleteEntry} from '../../store/entries/entryThunks';
 import {findDuplicateVisit} from '../../utils/duplicateVisit';
@@ -15,12 +15,12 @@ import {Button} from '../common/Button';
 export const DuplicateWarning = ({visit}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {formatTime} = useFormatter();
   const day = getEntryDay(visit);
   const nearbyEntries = useSelector(state =>
     selectEntriesForDays(state, visit.catId, day - 1, day + 1),
   );
   const duplicate = findDuplicateVisit(visit, nearbyEntries);
+  const time = useEntryTime(duplicate ?? visit);
   const authorName = useAuthorName(duplicate ?? visit);
 
   if (!duplicate || !authorName) {
@@ -33,7 +33,7 @@ export const DuplicateWarning = ({visit}) => {
       message={t('entry.duplicateMessage', {
         name: authorName,
         kind: getKindLabel(duplicate),
-        time: formatTime(duplicate),
+        time,
       })}>
       <Button
         variant="link"

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useAuthorName} from '../../hooks/useAuthorName';
+import {useEntryTime} from '../../hooks/useEntryTime';
 import {useFormatter} from '../../hooks/useFormatter';
 import {selectIsCatReadOnly} from '../../store/entitlement/tierSelectors';
 import {selectRejectedIds} from '../../store/sync/syncSlice';
@@ -39,7 +40,7 @@ const useEntryTags = entry => {
 export const EntryRow = memo(({entry}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatTime} = useFormatter();
+  const time = useEntryTime(entry);
   const tags = useEntryTags(entry);
   const authorName = useAuthorName(entry);
   const isReadOnly = useSelector(state =>
@@ -47,7 +48,6 @@ export const EntryRow = memo(({entry}) => {
   );
 
   const kindLabel = getKindLabel(entry);
-  const time = formatTime(entry);
   const authorLine = authorName && t('entry.loggedBy', {name: authorName});
   const spokenParts = [
     kindLabel,

@@ -1,12 +1,16 @@
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useNoteInput} from '../../hooks/useNoteInput';
 import {useTimeInput} from '../../hooks/useTimeInput';
-import {editEntry} from '../../store/entries/entryThunks';
+import {editEntry, REPEAT_TAP_MS} from '../../store/entries/entryThunks';
 import {selectIsEntryShared} from '../../store/sync/selectIsEntryShared';
+import {theme} from '../../styles/theme';
+import {needsVet} from '../../utils/entries';
 import {AppText} from '../common/AppText';
+import {DoubleTapGuard} from '../common/DoubleTapGuard';
 import {Sheet} from '../common/Sheet';
 import {TextField} from '../common/TextField';
 import {VisitPhotoButton} from '../photos/VisitPhotoButton';
@@ -31,6 +35,9 @@ export const VisitEditor = ({visit, isNew, onChangeCat}) => {
     noteInput.saveDraft();
     closeSheet();
   };
+
+  // Scrolling to advice that the user has already seen would hide the header.
+  const [scrollsToAdvice] = useState(isNew || !needsVet(visit));
 
   const footer = (
     <>
@@ -69,11 +76,19 @@ export const VisitEditor = ({visit, isNew, onChangeCat}) => {
           {t(isShared ? 'entry.unknownCatShared' : 'entry.unknownCatHint')}
         </AppText>
       )}
-      <VisitChips visit={visit} onChange={editVisit} />
+      <DoubleTapGuard
+        durationMs={isNew ? REPEAT_TAP_MS : 0}
+        style={styles.chips}>
+        <VisitChips visit={visit} onChange={editVisit} />
+      </DoubleTapGuard>
       <VetAdvice
         visit={visit}
-        onLayout={() => scrollRef.current.scrollToEnd()}
+        onLayout={() => scrollsToAdvice && scrollRef.current.scrollToEnd()}
       />
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  chips: {gap: theme.spacing.medium},
+});

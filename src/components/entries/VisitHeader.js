@@ -55,7 +55,7 @@ export const VisitHeader = ({visit, timeInput, onChange, onChangeCat}) => {
               key={kind}
               label={t(`entry.kinds.${kind}`)}
               isSelected={visit.kind === kind}
-              onPress={() => onChange(getKindFields(kind, visit.conditions))}
+              onPress={() => onChange(getKindFields(kind, visit))}
             />
           ))}
         </ChipGroup>

@@ -64,20 +64,7 @@ export const WeightEditor = ({catId, weight, initialTime}) => {
       max: formatWeight(MAX_WEIGHT_GRAMS),
     });
   const footer = (
-    <EntryActions
-      entryId={weight?.id}
-      canSave={!timeInput.errorMessage && !isSaving}
-      onSave={saveWeight}
-    />
-  );
-
-  return (
-    <Sheet footer={footer}>
-      <SheetHeader timeInput={timeInput}>
-        <AppText role="heading" variant="heading">
-          {`${cat.name} · ${t('entry.weight')}`}
-        </AppText>
-      </SheetHeader>
+    <>
       <TextField
         label={t('entry.weight')}
         autoFocus={!weight}
@@ -87,6 +74,21 @@ export const WeightEditor = ({catId, weight, initialTime}) => {
         suffix={weightUnit}
         errorMessage={errorMessage}
       />
+      <EntryActions
+        entryId={weight?.id}
+        canSave={!timeInput.errorMessage && !isSaving}
+        onSave={saveWeight}
+      />
+    </>
+  );
+
+  return (
+    <Sheet footer={footer}>
+      <SheetHeader timeInput={timeInput}>
+        <AppText role="heading" variant="heading">
+          {`${cat.name} · ${t('entry.weight')}`}
+        </AppText>
+      </SheetHeader>
     </Sheet>
   );
 };

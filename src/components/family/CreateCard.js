@@ -33,7 +33,9 @@ export const CreateCard = () => {
       <AppText role="heading" variant="subheading">
         {t('family.createTitle')}
       </AppText>
-      <AppText variant="small">{t('family.createExplanation')}</AppText>
+      {cats.length > 0 && (
+        <AppText variant="small">{t('family.createExplanation')}</AppText>
+      )}
       <View>
         {cats.map(cat => (
           <CatChoiceRow

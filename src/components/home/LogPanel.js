@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useLogVisit} from '../../hooks/useLogVisit';
+import {selectHouseholdId} from '../../store/account/accountSlice';
 import {selectIsCatReadOnly} from '../../store/entitlement/tierSelectors';
 import {theme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
@@ -15,6 +16,8 @@ export const LogPanel = ({cat}) => {
   const logVisit = useLogVisit(navigation.navigate);
   const catId = cat?.id ?? null;
   const isReadOnly = useSelector(state => selectIsCatReadOnly(state, catId));
+  const isInHousehold = useSelector(selectHouseholdId) !== null;
+  const isPrivate = isInHousehold && cat !== null && !cat.householdId;
 
   if (isReadOnly) {
     return (
@@ -32,7 +35,9 @@ export const LogPanel = ({cat}) => {
         variant="label"
         numberOfLines={1}
         maxFontSizeMultiplier={theme.maxBarFontScale}>
-        {t('home.logFor', {name: cat?.name ?? t('entry.anUnknownCat')})}
+        {t(isPrivate ? 'home.logPrivatelyFor' : 'home.logFor', {
+          name: cat?.name ?? t('entry.anUnknownCat'),
+        })}
       </AppText>
       <LogButtons
         onLogVisit={kind => logVisit(kind, {catId})}

@@ -14,6 +14,9 @@ import {Touchable} from '../common/Touchable';
 
 const isBlank = timer => timer.status === 'empty' || timer.isLoading;
 
+// A poop resets the timer, which must not make a cat that has not peed look fine.
+const hasPeeWarning = timer => timer.isPeeOverdue && !timer.isRed;
+
 const useTileText = timer => {
   const {t} = useTranslation();
   const now = useSelector(selectNow);
@@ -33,6 +36,7 @@ const useTileText = timer => {
       ? [emptyText]
       : [t('home.spokenHours', {count: timer.elapsedHours}), detailText]),
     timer.isRed && t('home.overdue'),
+    hasPeeWarning(timer) && t('home.peeOverdue'),
     timer.isReadOnly && t('cats.readOnly'),
   ];
   return {
@@ -44,9 +48,10 @@ const useTileText = timer => {
 };
 
 export const TimerTile = ({timer, isSelected, onPress, style}) => {
-  const {cat, isRed, isReadOnly} = timer;
+  const {cat, isRed, isPeeOverdue, isReadOnly} = timer;
   const {emptyText, detailText, hoursText, spokenText} = useTileText(timer);
   const mainTone = isReadOnly ? 'muted' : 'heading';
+  const warningTone = isRed ? 'heading' : 'redText';
   const markTone = isRed ? 'heading' : 'accent';
 
   return (
@@ -70,7 +75,9 @@ export const TimerTile = ({timer, isSelected, onPress, style}) => {
           {cat.name}
         </AppText>
         {isReadOnly && <Icon glyph={Lock} tone="muted" size={18} />}
-        {isRed && <Icon glyph={TriangleAlert} tone="heading" size={18} />}
+        {(isRed || isPeeOverdue) && (
+          <Icon glyph={TriangleAlert} tone={warningTone} size={18} />
+        )}
         {isSelected && <Icon glyph={CircleCheck} tone={markTone} size={18} />}
       </Row>
       {isBlank(timer) ? (
@@ -86,7 +93,9 @@ export const TimerTile = ({timer, isSelected, onPress, style}) => {
             adjustsFontSizeToFit>
             {hoursText}
           </AppText>
-          <AppText variant="caption" tone={isRed ? 'heading' : 'muted'}>
+          <AppText
+            variant="caption"
+            tone={isRed || isPeeOverdue ? warningTone : 'muted'}>
             {detailText}
           </AppText>
         </>

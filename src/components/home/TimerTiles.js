@@ -1,17 +1,15 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {catSelected} from '../../store/settings/settingsSlice';
 import {selectTileTimers} from '../../store/timers/timerSelectors';
 import {theme} from '../../styles/theme';
 import {TimerTile} from './TimerTile';
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
-
 export const TimerTiles = ({selectedCatId}) => {
   const dispatch = useDispatch();
   const timers = useSelector(selectTileTimers);
-  const {fontScale} = useWindowDimensions();
-  const hasTwoColumns = fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const hasTwoColumns = !useIsLargeText();
 
   return (
     <View role="radiogroup" style={styles.grid}>

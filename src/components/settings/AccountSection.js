@@ -6,6 +6,7 @@ import Star from 'lucide-react-native/icons/star';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
+import {useConfirmation} from '../../contexts/ConfirmContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {usePlanSummary} from '../../hooks/usePlanSummary';
 import {
@@ -48,6 +49,20 @@ export const AccountSection = () => {
   const household = useSelector(selectHousehold);
   const errorCode = useSelector(selectSubscriptionErrorCode);
   const {runAction, isBusy, errorMessage} = useAsyncAction();
+  const askConfirmation = useConfirmation();
+
+  const confirmSignOut = async () => {
+    const isConfirmed =
+      household === null ||
+      (await askConfirmation({
+        title: t('settings.signOutTitle'),
+        message: t('settings.signOutMessage'),
+        confirmLabel: t('settings.signOutConfirm'),
+      }));
+    if (isConfirmed) {
+      await runAction(() => dispatch(signOut()));
+    }
+  };
 
   return (
     <Section title={t('settings.account')}>
@@ -73,7 +88,7 @@ export const AccountSection = () => {
             title={t('settings.signOut')}
             detail={t('settings.signOutDetail', {email})}
             isBusy={isBusy}
-            onPress={() => runAction(() => dispatch(signOut()))}
+            onPress={confirmSignOut}
           />
         ) : (
           <ListRow

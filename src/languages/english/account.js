@@ -25,7 +25,7 @@ export const family = {
   codeIncomplete: 'An invite code has 8 letters and digits.',
   createTitle: 'Start a household',
   createExplanation:
-    'The cats you tick are shared with their history. The others never leave this phone.',
+    'The cats you choose are shared with their history. The others never leave this phone.',
   create: 'Create household',
 
   inviteCode: 'Invite code',
@@ -71,6 +71,7 @@ export const sync = {
     offline: 'You are offline',
     failing: 'Cannot sync right now',
     lapsed: 'Sharing is paused until the owner renews',
+    ownerLapsed: 'Sharing is paused until you renew',
     signedOut: 'Please sign in again',
   },
   never: 'Not synced yet',

@@ -46,12 +46,16 @@ export const alerts = {
   lowPees_other: '{{count}} low-volume pees',
   conjunction: ' and ',
   earlierOnset: 'The first signs date from {{date}}.',
+  // By anomaly type, or else by severity.
   advice: {
     warning: 'Please book a vet visit.',
     danger: 'Please book a vet visit today.',
+    no_pee: 'If your cat has not peed, call now for a vet visit.',
     emergency: 'A cat that cannot pee needs emergency care. Call a vet now.',
   },
   showOthers_one: 'Show {{count}} more alert',
   showOthers_other: 'Show {{count}} more alerts',
+  showUrgentOthers_one: 'Show 1 urgent alert',
+  showUrgentOthers_other: 'Show {{count}} more alerts, {{urgentCount}} urgent',
   hideOthers: 'Show fewer alerts',
 };

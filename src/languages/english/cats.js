@@ -56,7 +56,7 @@ export const cats = {
   notSureDetail: 'Log it now and assign it later',
   tiles: 'Timers on Home (up to four)',
   tilesAutomatic:
-    'These four have gone longest without a visit. Untick one to choose another.',
+    'These four have gone longest without a visit. Turn one off to choose another.',
   resetTiles: 'Show the longest waits again',
 
   writableTitle: 'Which cat do you log for?',

@@ -37,6 +37,8 @@ export const entry = {
     symptom: 'Vomit logged for {{name}}',
     weight: 'Weight logged for {{name}}',
   },
+  undone: 'Entry removed',
+  zonedTime: '{{time}} (UTC{{offset}})',
   addFor: 'Add for {{name}}',
   changeCatOrKind: '{{title}}, change cat or kind',
   timeLabel: 'Time: {{time}}',

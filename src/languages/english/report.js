@@ -91,7 +91,7 @@ export const report = {
     unloggedMarks: 'Dots: no visit logged.',
     unfinishedDay: '{{date}} was not over, so it is in no average.',
   },
-  poops: {title: 'Poops', last: 'Last on {{date}}'},
+  poops: {title: 'Poops in total', last: 'Last on {{date}}'},
   weight: {
     measured: 'On {{date}}',
     lastEarlier:

@@ -14,6 +14,10 @@ export const settings = {
   signInDetail: 'For family sharing and photo backup',
   signOut: 'Sign out',
   signOutDetail: 'Signed in as {{email}}',
+  signOutTitle: 'Sign out?',
+  signOutMessage:
+    'Until you sign in again, this phone stops syncing and is not covered by the household’s plan. Your logs stay here.',
+  signOutConfirm: 'Sign out anyway',
   photoBackup: 'Photo backup',
   photosWaiting_zero: 'Up to date.',
   photosWaiting_one: '1 photo is waiting.',

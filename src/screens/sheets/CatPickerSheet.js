@@ -5,6 +5,7 @@ import {AddCatButton} from '../../components/cats/AddCatButton';
 import {CatChoiceRow} from '../../components/cats/CatChoiceRow';
 import {TileChooser} from '../../components/cats/TileChooser';
 import {Sheet} from '../../components/common/Sheet';
+import {selectHouseholdId} from '../../store/account/accountSlice';
 import {
   selectHasSeveralCats,
   selectIsUnknownCatSelected,
@@ -24,6 +25,7 @@ export const CatPickerSheet = ({route, navigation}) => {
   const selectedCat = useSelector(selectSelectedCat);
   const hasSeveralCats = useSelector(selectHasSeveralCats);
   const isUnknown = useSelector(selectIsUnknownCatSelected) && isForLogging;
+  const isInHousehold = useSelector(selectHouseholdId) !== null;
 
   const dispatchAndClose = action => {
     dispatch(action);
@@ -37,6 +39,10 @@ export const CatPickerSheet = ({route, navigation}) => {
       ? t('home.noLogs')
       : t('cats.sinceLastVisit', {hours: elapsedHours});
   };
+  const describeCat = timer =>
+    isInHousehold && !timer.cat.householdId
+      ? `${t('cats.private')} · ${describeTimer(timer)}`
+      : describeTimer(timer);
 
   return (
     <Sheet title={t('cats.choose')}>
@@ -45,7 +51,7 @@ export const CatPickerSheet = ({route, navigation}) => {
           <CatChoiceRow
             key={timer.cat.id}
             cat={timer.cat}
-            detail={describeTimer(timer)}
+            detail={describeCat(timer)}
             tone={timer.isRed ? 'redText' : undefined}
             isSelected={!isUnknown && timer.cat === selectedCat}
             onPress={() => dispatchAndClose(catSelected(timer.cat.id))}

@@ -4,6 +4,7 @@ import {backupsLost} from '../photos/photosSlice';
 import {
   householdLeft,
   selectEmail,
+  selectHouseholdId,
   selectUserId,
   signedIn,
   signedOut,
@@ -20,7 +21,9 @@ export const signIn =
   async (dispatch, getState, {apiClient}) => {
     const {userId} = await apiClient.verifyCode(email, code);
     if (userId !== selectUserId(getState())) {
-      dispatch(householdLeft());
+      if (selectHouseholdId(getState()) !== null) {
+        dispatch(householdLeft());
+      }
       // The same address under a new id means that its account was deleted.
       if (email === selectEmail(getState())) {
         dispatch(backupsLost());

@@ -2,6 +2,7 @@ import {createChangePredicate} from '../createChangePredicate';
 import {entriesChanged} from '../entries/entriesSlice';
 import {isResumeAction} from '../runtime/runtimeSlice';
 import {
+  catSelected,
   writableCatPinned,
   writableCatReleased,
 } from '../settings/settingsSlice';
@@ -24,6 +25,14 @@ const releaseWritableCat = (action, {dispatch, getState}) => {
   }
 };
 
+// Home has no log buttons while a read-only cat is selected.
+const switchToWritableCat = (action, {dispatch, getState}) => {
+  const writableCat = selectSoleWritableCat(getState());
+  if (writableCat) {
+    dispatch(catSelected(writableCat.id));
+  }
+};
+
 export const entitlementListeners = [
   {
     predicate: action => isResumeAction(action) || storageErased.match(action),
@@ -31,4 +40,8 @@ export const entitlementListeners = [
   },
   {actionCreator: entriesChanged, effect: pinWritableCat},
   {predicate: createChangePredicate(selectIsPaid), effect: releaseWritableCat},
+  {
+    predicate: createChangePredicate(selectSoleWritableCat),
+    effect: switchToWritableCat,
+  },
 ];

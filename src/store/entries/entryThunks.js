@@ -12,7 +12,7 @@ import {selectUnloadedKeys} from '../storage/storageSlice';
 import {selectIsEntryShared} from '../sync/selectIsEntryShared';
 import {mergeEntries} from './mergeEntries';
 
-const REPEAT_TAP_MS = SECOND_MS;
+export const REPEAT_TAP_MS = SECOND_MS;
 
 const selectIsMonthLoaded = (state, at) => {
   const [newestUnloadedKey] = selectUnloadedKeys(state);

@@ -1,8 +1,8 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {t} from '../../languages/i18n';
 import {isPee} from '../../utils/entries';
-import {getEpochDay, HOUR_MS} from '../../utils/time';
-import {OVERDUE_HOURS} from '../../utils/timer';
+import {getEpochDay} from '../../utils/time';
+import {OVERDUE_MS} from '../../utils/timer';
 import {selectActiveCats} from '../cats/catsSlice';
 import {selectIsCatReadOnly} from '../entitlement/tierSelectors';
 import {selectLatestEntry} from '../entries/entrySelectors';
@@ -30,7 +30,7 @@ const selectSharedBody = createSelector(
 const buildNotification = lruMemoize(
   (cat, lastPee, isReadOnly, sharedBody) => ({
     id: cat.id,
-    at: lastPee.at + OVERDUE_HOURS * HOUR_MS,
+    at: lastPee.at + OVERDUE_MS,
     title: t('notification.title', {name: cat.name}),
     body: sharedBody ?? t('notification.body'),
     actionTitle: isReadOnly ? null : t('notification.logPee'),

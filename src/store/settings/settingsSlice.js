@@ -1,5 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {householdLeft} from '../account/accountSlice';
+import {householdEntered, householdLeft} from '../account/accountSlice';
+import {foregroundChanged} from '../runtime/runtimeSlice';
 import {syncSucceeded} from '../sync/syncStatusSlice';
 
 export const settingsSlice = createSlice({
@@ -15,6 +16,7 @@ export const settingsSlice = createSlice({
     vibratedVisitTimes: {},
     lastSyncAt: null,
     lastBackupAt: null,
+    showsSharingEnded: false,
   },
   reducers: {
     catSelected: (state, {payload: catId}) => {
@@ -45,14 +47,25 @@ export const settingsSlice = createSlice({
     backupSaved: (state, {payload: savedAt}) => {
       state.lastBackupAt = savedAt;
     },
+    sharingEndedDismissed: state => {
+      state.showsSharingEnded = false;
+    },
   },
   extraReducers: builder => {
     builder
       .addCase(syncSucceeded, (state, {payload: syncedAt}) => {
         state.lastSyncAt = syncedAt;
       })
+      // A hurried tap hours later must not go to the unknown cat.
+      .addCase(foregroundChanged, state => {
+        state.isUnknownCatSelected = false;
+      })
+      .addCase(householdEntered, state => {
+        state.showsSharingEnded = false;
+      })
       .addCase(householdLeft, state => {
         state.lastSyncAt = null;
+        state.showsSharingEnded = true;
       });
   },
 });
@@ -66,6 +79,7 @@ export const {
   writableCatReleased,
   phoneVibrated,
   backupSaved,
+  sharingEndedDismissed,
 } = settingsSlice.actions;
 
 export const selectTileCatIds = state => state.settings.tileCatIds;
@@ -74,4 +88,6 @@ export const selectHasChangedWritableCat = state =>
 export const selectVibratedVisitTimes = state =>
   state.settings.vibratedVisitTimes;
 export const selectLastSyncAt = state => state.settings.lastSyncAt;
+export const selectShowsSharingEnded = state =>
+  state.settings.showsSharingEnded;
 export const selectLastBackupAt = state => state.settings.lastBackupAt;

@@ -1,6 +1,6 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {isPee, isPeeOrPoop, isPoop} from '../../utils/entries';
-import {chooseTiles, getTimerState} from '../../utils/timer';
+import {chooseTiles, getTimerState, isOverdue} from '../../utils/timer';
 import {selectActiveCats} from '../cats/catsSlice';
 import {selectSoleWritableCat} from '../entitlement/tierSelectors';
 import {findLatestEntry, selectAllPartitions} from '../entries/entrySelectors';
@@ -45,8 +45,10 @@ export const selectTimers = createSelector(
         ? timer.status !== 'normal'
         : timer.status === 'empty' && !isHistoryLoaded;
       const isReadOnly = soleWritableCat !== null && soleWritableCat !== cat;
-      const isRed = timer.status === 'overdue' && !isReadOnly && !isLoading;
-      return {...timer, cat, isLoading, isReadOnly, isRed};
+      const canWarn = !isReadOnly && !isLoading;
+      const isRed = canWarn && timer.status === 'overdue';
+      const isPeeOverdue = canWarn && isOverdue(timer.lastPeeAt, now);
+      return {...timer, cat, isLoading, isReadOnly, isRed, isPeeOverdue};
     }),
 );
 

@@ -3,14 +3,19 @@ import {describeAnomaly} from './describeAnomaly';
 
 const SEVERITIES = {straining: 'emergency', no_pee: 'danger', blood: 'danger'};
 
+export const getSeverity = finding => SEVERITIES[finding.type] ?? 'warning';
+
 /**
  * The text of a card on Home. `finding` has the current figures; `anomaly`, which
  * straining lacks, has the onset of the whole episode.
  */
 export const describeAlert = ({cat, finding, anomaly}, formatter) => {
-  const severity = SEVERITIES[finding.type] ?? 'warning';
+  const severity = getSeverity(finding);
   const description = describeAnomaly(finding, cat.name, formatter);
-  const advice = t(`alerts.advice.${severity}`);
+  const advice = t([
+    `alerts.advice.${finding.type}`,
+    `alerts.advice.${severity}`,
+  ]);
   const earlierOnset =
     anomaly?.onsetDay < finding.onsetDay &&
     t('alerts.earlierOnset', {date: formatter.formatDay(anomaly.onsetDay)});

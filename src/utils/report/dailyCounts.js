@@ -42,7 +42,11 @@ export const summarizePees = (peeCounts, range, today) => {
         : getPeriodMean(day, periodDayCount);
     return {day, peeCount};
   };
-  const barCount = Math.ceil(countDays(range) / periodDayCount);
+  // A period that holds only today has no mean, and would be drawn as unlogged.
+  const lastChartedDay = periodDayCount === 1 ? lastDay : lastFinishedDay;
+  const barCount = Math.ceil(
+    countDays({firstDay, lastDay: lastChartedDay}) / periodDayCount,
+  );
   const previousCounts = listLoggedCounts(
     peeCounts,
     firstDay - COMPARISON_DAY_COUNT,
