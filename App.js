@@ -1,3 +1,4 @@
+import {I18nextProvider} from 'react-i18next';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -10,7 +11,6 @@ import {StorageGate} from './src/components/storage/StorageGate';
 import {ConfirmProvider} from './src/contexts/ConfirmContext';
 import {ServicesContext} from './src/contexts/ServicesContext';
 import {ToastProvider} from './src/contexts/ToastContext';
-import {I18nextProvider} from 'react-i18next';
 import {i18n} from './src/languages/i18n';
 
 export const App = ({store, services}) => (

@@ -1,5 +1,5 @@
-import {readFileSync} from 'node:fs';
 import {screen} from '@testing-library/react-native';
+import {readFileSync} from 'node:fs';
 import {buildCat} from '../support/buildRecords';
 import {createDeferred} from '../support/phone';
 import {advanceTimers, openTab, press, renderApp} from '../support/renderApp';

@@ -7,21 +7,25 @@ const ConfirmContext = createContext(null);
 export const useConfirmation = () => useContext(ConfirmContext);
 
 export const ConfirmProvider = ({children}) => {
-  const [question, setQuestion] = useState(null);
+  const [pendingRequest, setPendingRequest] = useState(null);
   const askConfirmation = useCallback(
-    dialogProps => new Promise(resolve => setQuestion({dialogProps, resolve})),
+    dialogProps =>
+      new Promise(resolve => setPendingRequest({dialogProps, resolve})),
     [],
   );
   const handleAnswer = isConfirmed => {
-    setQuestion(null);
-    question.resolve(isConfirmed);
+    setPendingRequest(null);
+    pendingRequest.resolve(isConfirmed);
   };
 
   return (
     <ConfirmContext value={askConfirmation}>
       {children}
-      {question && (
-        <ConfirmDialog {...question.dialogProps} onAnswer={handleAnswer} />
+      {pendingRequest && (
+        <ConfirmDialog
+          {...pendingRequest.dialogProps}
+          onAnswer={handleAnswer}
+        />
       )}
     </ConfirmContext>
   );

@@ -6,7 +6,7 @@ const TOAST_DURATION_MS = 5 * SECOND_MS;
 
 const ToastContext = createContext(null);
 
-/** Returns `showToast({message, isError, action: {label, onPress}})`; null hides it. */
+/** Returns `showToast({message, isError, action: {label, onPress}})`. */
 export const useToast = () => useContext(ToastContext);
 
 export const ToastProvider = ({children}) => {

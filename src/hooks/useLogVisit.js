@@ -1,31 +1,7 @@
-import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
-import {useToast} from '../contexts/ToastContext';
-import {selectCatsById} from '../store/cats/catsSlice';
-import {deleteEntry, logVisitByTap} from '../store/entries/entryThunks';
+import {useDispatch} from 'react-redux';
+import {logVisitByTap} from '../store/entries/entryThunks';
 import {getKindFields} from '../utils/entries';
-
-/** Returns `offerUndo(entry)`, which shows the toast for a new entry. */
-export const useUndoToast = () => {
-  const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const showToast = useToast();
-  const catsById = useSelector(selectCatsById);
-
-  return entry =>
-    showToast({
-      message: t(`entry.logged.${entry.kind ?? 'weight'}`, {
-        name: catsById[entry.catId]?.name ?? t('entry.anUnknownCat'),
-      }),
-      action: {
-        label: t('common.undo'),
-        onPress: () => {
-          dispatch(deleteEntry(entry.id));
-          showToast({message: t('entry.undone')});
-        },
-      },
-    });
-};
+import {useUndoToast} from './useUndoToast';
 
 /**
  * Returns `logVisit(kind, fields)`, which stores the visit, offers undo, and
@@ -33,14 +9,14 @@ export const useUndoToast = () => {
  */
 export const useLogVisit = openRoute => {
   const dispatch = useDispatch();
-  const offerUndo = useUndoToast();
+  const showUndoToast = useUndoToast();
 
   return async (kind, fields) => {
     const visit = await dispatch(
       logVisitByTap({...fields, ...getKindFields(kind)}),
     );
     if (visit) {
-      offerUndo(visit);
+      showUndoToast(visit);
       openRoute('VisitSheet', {
         catId: visit.catId,
         entryId: visit.id,

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {selectIsPaid} from '../store/entitlement/tierSelectors';
 
-/** On the free tier `openPaidRoute` opens Upgrade, which leads on to the route. */
+/** On the free tier `openPaidRoute` opens Upgrade, with the route as `nextRoute`. */
 export const usePaidRoute = () => {
   const navigation = useNavigation();
   const isPaid = useSelector(selectIsPaid);

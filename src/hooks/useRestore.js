@@ -18,7 +18,7 @@ export const useRestore = () => {
     useProgressAction();
   const [step, setStep] = useState('reading');
 
-  // Going back would hide a failure. Only the move to Home passes.
+  // Going back would hide a failure. Only confirmRestore's `popTo` is allowed.
   usePreventRemove(isBusy && step === 'restoring', ({data: {action}}) => {
     if (action.type === 'POP_TO') {
       navigation.dispatch(action);

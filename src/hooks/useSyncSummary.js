@@ -14,7 +14,7 @@ export const useSyncSummary = () => {
   const syncState = useSelector(selectSyncState);
   const now = useSelector(selectNow);
   const lastSyncAt = useSelector(selectLastSyncAt);
-  const waitingCount = useSelector(selectWaitingChangeCount);
+  const pendingChangeCount = useSelector(selectWaitingChangeCount);
   const rejectedCount = useSelector(selectRejectedIds).length;
   const isOwner = useSelector(selectIsOwner);
   const titleKey =
@@ -26,7 +26,7 @@ export const useSyncSummary = () => {
       : t('sync.lastSync', {
           duration: moment.duration(now - lastSyncAt).humanize(),
         }),
-    waitingCount > 0 && t('sync.waiting', {count: waitingCount}),
+    pendingChangeCount > 0 && t('sync.waiting', {count: pendingChangeCount}),
     rejectedCount > 0 && t('sync.rejected', {count: rejectedCount}),
   ];
   return {

@@ -11,26 +11,26 @@ import {resolvePickedTime} from '../utils/time';
 export const useTimeInput = (time, onChange) => {
   const {t} = useTranslation();
   const {clock} = useServices();
-  const [refusedTime, setRefusedTime] = useState(null);
-  const shownTime = refusedTime ?? time;
+  const [invalidTime, setInvalidTime] = useState(null);
+  const displayedTime = invalidTime ?? time;
 
   const pickTime = pickedAt => {
     const pickedTime = resolvePickedTime(
       pickedAt,
-      shownTime,
+      displayedTime,
       clock.getUtcOffsetMinutes,
     );
     if (isInFuture(pickedTime.at, clock.getNow())) {
-      setRefusedTime(pickedTime);
+      setInvalidTime(pickedTime);
     } else {
-      setRefusedTime(null);
+      setInvalidTime(null);
       onChange(pickedTime);
     }
   };
 
   return {
-    shownTime,
+    displayedTime,
     pickTime,
-    errorMessage: refusedTime && t('entry.futureTime'),
+    errorMessage: invalidTime && t('entry.futureTime'),
   };
 };

@@ -30,7 +30,7 @@ export const CalendarScreen = ({navigation}) => {
     <TabHeader
       action={
         <HeaderLink
-          label={t('calendar.exportPdf')}
+          label={t('exportPdf.title')}
           icon={FileText}
           isLocked={isLocked}
           onPress={() => openPaidRoute('ExportPdf', {catId: cat.id})}

@@ -45,7 +45,7 @@ export const HistoryScreen = ({route}) => {
         <Button
           variant="link"
           label={t('history.pdf')}
-          aria-label={t('calendar.exportPdf')}
+          aria-label={t('exportPdf.title')}
           icon={FileText}
           isLocked={isLocked}
           onPress={() => openPaidRoute('ExportPdf', {catId})}

@@ -13,8 +13,9 @@ import {
   selectHasOwnSubscription,
   selectIsPaid,
 } from '../store/entitlement/tierSelectors';
+import {theme} from '../styles/theme';
 
-/** Once the user has upgraded, it gives way to `nextRoute` or goes back. */
+/** After an upgrade, replaces itself with `nextRoute`, or closes without one. */
 export const UpgradeScreen = ({route, navigation}) => {
   const nextRoute = route.params?.nextRoute;
   const {t} = useTranslation();
@@ -55,6 +56,6 @@ export const UpgradeScreen = ({route, navigation}) => {
 };
 
 const styles = StyleSheet.create({
-  introduction: {gap: 4, marginTop: 8},
+  introduction: {gap: theme.spacing.tiny, marginTop: theme.spacing.small},
   features: {flexGrow: 1},
 });

@@ -9,7 +9,7 @@ import {describeAlert} from '../../utils/anomalies/describeAlert';
 import {AlertCard} from './AlertCard';
 import {AnomalyBanner} from './AnomalyBanner';
 
-/** The warnings of all active cats. It usually renders nothing. */
+/** The alerts of all active cats. It usually renders nothing. */
 export const AlertCards = () => {
   const formatter = useFormatter();
   const strainingAlerts = useSelector(selectStrainingAlerts);

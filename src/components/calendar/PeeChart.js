@@ -57,7 +57,7 @@ const Plot = ({days, usualPeeCount, maxCount}) => {
  * A null `peeCount` is an unlogged day, drawn as a dot. `usualPeeCount`, unless
  * null, is drawn as a dashed line.
  */
-export const PeeChart = ({days, usualPeeCount = null}) => {
+export const PeeChart = ({days, usualPeeCount}) => {
   const {t} = useTranslation();
   const {formatDay} = useFormatter();
   const counts = days.flatMap(({peeCount}) => peeCount ?? []);

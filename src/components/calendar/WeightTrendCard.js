@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
+import {compareWeights} from '../../utils/calendar/compareWeights';
 import {getEntryDay} from '../../utils/time';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
@@ -11,14 +12,15 @@ import {WeightSparkline} from './WeightSparkline';
 const WeightChange = ({firstWeight, lastWeight}) => {
   const {t} = useTranslation();
   const {formatDay, formatWeight} = useFormatter();
-  const changeGrams = lastWeight.grams - firstWeight.grams;
-  const change = formatWeight(Math.abs(changeGrams));
-  const direction = changeGrams > 0 ? 'up' : 'down';
-  const roundsToZero = change === formatWeight(0);
+  const {direction, changeGrams} = compareWeights(
+    firstWeight,
+    lastWeight,
+    formatWeight,
+  );
   return (
     <AppText variant="caption">
-      {t(`weightTrend.${roundsToZero ? 'steady' : direction}`, {
-        change,
+      {t(`weightTrend.${direction}`, {
+        change: formatWeight(changeGrams),
         date: formatDay(getEntryDay(firstWeight)),
       })}
     </AppText>

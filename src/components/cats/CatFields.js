@@ -1,6 +1,7 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {theme} from '../../styles/theme';
 import {ErrorText} from '../common/ErrorText';
 import {TextField} from '../common/TextField';
 import {PhotoButtons} from '../photos/PhotoButtons';
@@ -48,5 +49,5 @@ export const CatFields = ({form}) => {
 };
 
 const styles = StyleSheet.create({
-  photo: {alignItems: 'center', marginTop: 8},
+  photo: {alignItems: 'center', marginTop: theme.spacing.small},
 });

@@ -18,8 +18,10 @@ export const TileChooser = () => {
   const dispatch = useDispatch();
   const cats = useSelector(selectActiveCats);
   const isAutomatic = useSelector(selectTileCatIds).length === 0;
-  const shownIds = useSelector(selectTileTimers).map(timer => timer.cat.id);
-  const isFull = shownIds.length === MAX_TILE_COUNT;
+  const visibleCatIds = useSelector(selectTileTimers).map(
+    timer => timer.cat.id,
+  );
+  const isAtTileLimit = visibleCatIds.length === MAX_TILE_COUNT;
 
   if (cats.length <= MAX_TILE_COUNT) {
     return null;
@@ -32,9 +34,11 @@ export const TileChooser = () => {
             key={id}
             role="checkbox"
             label={name}
-            isSelected={shownIds.includes(id)}
-            disabled={isFull && !shownIds.includes(id)}
-            onPress={() => dispatch(tilesChosen(toggleValue(shownIds, id)))}
+            isSelected={visibleCatIds.includes(id)}
+            disabled={isAtTileLimit && !visibleCatIds.includes(id)}
+            onPress={() =>
+              dispatch(tilesChosen(toggleValue(visibleCatIds, id)))
+            }
           />
         ))}
       </ChipGroup>

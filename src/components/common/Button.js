@@ -44,7 +44,7 @@ export const Button = ({
   );
 };
 
-const box = {
+const boxStyle = {
   minHeight: 50,
   paddingHorizontal: theme.spacing.medium,
   paddingVertical: theme.spacing.small,
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   label: {textAlign: 'center'},
-  primary: {...box, backgroundColor: theme.colors.accent},
-  secondary: {...box, borderWidth: 1, borderColor: theme.colors.border},
-  danger: {...box, backgroundColor: theme.colors.redFill},
+  primary: {...boxStyle, backgroundColor: theme.colors.accent},
+  secondary: {...boxStyle, borderWidth: 1, borderColor: theme.colors.border},
+  danger: {...boxStyle, backgroundColor: theme.colors.redFill},
 });

@@ -23,7 +23,7 @@ export const TabHeader = ({title, action, children}) => (
   </Row>
 );
 
-/** A TabHeader's action. With `isLocked` a lock takes the place of `icon`. */
+/** A TabHeader's action. With `isLocked` a lock replaces `icon`. */
 export const HeaderLink = ({label, icon, trailingIcon, isLocked, onPress}) => {
   const {t} = useTranslation();
   const glyph = isLocked ? Lock : icon;

@@ -8,7 +8,7 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
-/** A row of a ListCard. With `onPress` it is a button and ends in a chevron. */
+/** A row of a ListCard. With `onPress` it is a button. */
 export const ListRow = ({
   title,
   detail,

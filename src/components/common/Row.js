@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {theme} from '../../styles/theme';
 
-/** Lays children side by side. With `wraps`, large text moves to a new line. */
+/** Lays children side by side. With `wraps`, overflow starts a new line. */
 export const Row = ({isSpread, wraps, style, ...viewProps}) => (
   <View
     style={[styles.row, isSpread && styles.spread, wraps && styles.wrap, style]}

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {theme} from '../../styles/theme';
 import {AppText} from './AppText';
 
 export const Section = ({title, children}) => (
@@ -11,5 +12,5 @@ export const Section = ({title, children}) => (
 );
 
 const styles = StyleSheet.create({
-  section: {gap: 8, marginTop: 4},
+  section: {gap: theme.spacing.small, marginTop: theme.spacing.tiny},
 });

@@ -14,7 +14,7 @@ import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {theme} from '../../styles/theme';
 import {AppText} from './AppText';
 
-// Room above the sheet for the toast, and for a tap that closes the sheet.
+// Space above the sheet for the toast, and for a tap that closes the sheet.
 const MIN_BACKDROP_HEIGHT = 72;
 const SLIDE_DISTANCE = 240;
 

@@ -10,7 +10,7 @@ import {Icon} from './Icon';
 import {Row} from './Row';
 import {Touchable} from './Touchable';
 
-// It covers the header, so a tap on its text puts it away.
+// The toast covers the header, so a tap on `message` hides it.
 export const Toast = ({message, isError, action, onHide}) => {
   const insets = useSafeAreaInsets();
   useAnnouncement(message);

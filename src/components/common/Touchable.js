@@ -1,7 +1,7 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {theme} from '../../styles/theme';
 
-/** The base of every control: large enough for a thumb, dimmed while pressed. */
+/** The base of every control: a minimum touch target, dimmed while pressed. */
 export const Touchable = ({style, disabled, ...pressableProps}) => (
   <Pressable
     role="button"

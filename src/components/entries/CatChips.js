@@ -5,17 +5,22 @@ import {selectSoleWritableCat} from '../../store/entitlement/tierSelectors';
 import {Chip, ChipGroup} from '../common/Chip';
 
 /** Offers the cats that an entry of `catId` can move to. */
-export const CatChips = ({label, catId, offersUnknown = false, onChange}) => {
+export const CatChips = ({
+  label,
+  catId,
+  includesUnknownCat = false,
+  onChange,
+}) => {
   const {t} = useTranslation();
   const activeCats = useSelector(selectActiveCats);
   const soleWritableCat = useSelector(selectSoleWritableCat);
-  const choices = [
+  const options = [
     ...(soleWritableCat ? [soleWritableCat] : activeCats),
-    ...(offersUnknown ? [{id: null, name: t('cats.notSure')}] : []),
+    ...(includesUnknownCat ? [{id: null, name: t('cats.notSure')}] : []),
   ];
   return (
     <ChipGroup label={label}>
-      {choices.map(({id, name}) => (
+      {options.map(({id, name}) => (
         <Chip
           key={id}
           label={name}

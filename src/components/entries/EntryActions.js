@@ -7,7 +7,7 @@ import {theme} from '../../styles/theme';
 import {Button} from '../common/Button';
 import {Row} from '../common/Row';
 
-/** An entry sheet's Save button, with Delete for an entry that was there before. */
+/** An entry sheet's Save button, with Delete for an `entryId` unless `isNew`. */
 export const EntryActions = ({entryId, isNew = false, canSave, onSave}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();

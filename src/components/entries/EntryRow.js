@@ -36,7 +36,7 @@ const useEntryTags = entry => {
   ].filter(Boolean);
 };
 
-/** One visit or weight in a list. A tap opens its editor. */
+/** One visit or weight. A tap opens its editor, or Upgrade for a read-only cat. */
 export const EntryRow = memo(({entry}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();

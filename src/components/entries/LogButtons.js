@@ -9,13 +9,13 @@ import {ENTRY_ICONS} from './entryIcons';
 const ICON_KINDS = {pee: ['pee'], poop: ['poop'], both: ['pee', 'poop']};
 const SHORT_SCREEN_HEIGHT = 700;
 
-const MainButton = ({kind, onPress}) => {
+const PrimaryButton = ({kind, onPress}) => {
   const {t} = useTranslation();
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.mainButton, isShortScreen && styles.shortButton]}>
+      style={[styles.primaryButton, isShortScreen && styles.shortButton]}>
       <View style={styles.icons}>
         {ICON_KINDS[kind].map(iconKind => (
           <Icon
@@ -30,20 +30,20 @@ const MainButton = ({kind, onPress}) => {
         variant="subheading"
         tone="onAccent"
         maxFontSizeMultiplier={theme.maxBarFontScale}
-        style={styles.mainLabel}>
+        style={styles.primaryLabel}>
         {t(`entry.kinds.${kind}`)}
       </AppText>
     </Touchable>
   );
 };
 
-const MinorButton = ({label, onPress, style}) => (
-  <Touchable onPress={onPress} style={[styles.minorButton, style]}>
+const SecondaryButton = ({label, onPress, style}) => (
+  <Touchable onPress={onPress} style={[styles.secondaryButton, style]}>
     <AppText
       variant="caption"
       tone="body"
       maxFontSizeMultiplier={theme.maxBarFontScale}
-      style={styles.minorLabel}>
+      style={styles.secondaryLabel}>
       {label}
     </AppText>
   </Touchable>
@@ -55,21 +55,25 @@ export const LogButtons = ({onLogVisit, onLogWeight}) => {
     <>
       <View style={styles.row}>
         {Object.keys(ICON_KINDS).map(kind => (
-          <MainButton key={kind} kind={kind} onPress={() => onLogVisit(kind)} />
+          <PrimaryButton
+            key={kind}
+            kind={kind}
+            onPress={() => onLogVisit(kind)}
+          />
         ))}
       </View>
       <View style={styles.row}>
-        <MinorButton
+        <SecondaryButton
           label={t('entry.kinds.attempt')}
           onPress={() => onLogVisit('attempt')}
           style={styles.wideButton}
         />
-        <MinorButton
+        <SecondaryButton
           label={t('entry.conditions.vomit')}
           onPress={() => onLogVisit('symptom')}
         />
         {onLogWeight && (
-          <MinorButton label={t('entry.weight')} onPress={onLogWeight} />
+          <SecondaryButton label={t('entry.weight')} onPress={onLogWeight} />
         )}
       </View>
     </>
@@ -78,7 +82,7 @@ export const LogButtons = ({onLogVisit, onLogWeight}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: theme.spacing.small},
-  mainButton: {
+  primaryButton: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
@@ -89,8 +93,8 @@ const styles = StyleSheet.create({
   },
   shortButton: {minHeight: 76},
   icons: {flexDirection: 'row'},
-  mainLabel: {fontFamily: theme.fonts.bold},
-  minorButton: {
+  primaryLabel: {fontFamily: theme.fonts.bold},
+  secondaryButton: {
     justifyContent: 'center',
     paddingHorizontal: theme.spacing.medium,
     borderWidth: 1,
@@ -98,5 +102,5 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.control,
   },
   wideButton: {flex: 1, paddingHorizontal: 2},
-  minorLabel: {textAlign: 'center'},
+  secondaryLabel: {textAlign: 'center'},
 });

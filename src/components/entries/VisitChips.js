@@ -8,7 +8,7 @@ import {Chip, ChipGroup} from '../common/Chip';
 /** A tap on a chosen chip clears it. */
 export const VisitChips = ({visit, onChange}) => {
   const {t} = useTranslation();
-  // Nothing came out of an attempt, unless its kind was changed afterwards.
+  // An attempt hides volume and color, unless one is set and must stay editable.
   const hasOutput = !isAttempt(visit) || Boolean(visit.volume || visit.color);
   const toggleField = (field, value) =>
     onChange({[field]: visit[field] === value ? null : value});

@@ -14,9 +14,9 @@ import {Chip, ChipGroup} from '../common/Chip';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 import {CatChips} from './CatChips';
-import {SheetHeader} from './SheetHeader';
+import {EntrySheetHeader} from './EntrySheetHeader';
 
-/** Names the visit's cat and kind. A tap on the title unfolds their editors. */
+/** Names the visit's cat and kind. A tap on the title expands their editors. */
 export const VisitHeader = ({visit, timeInput, onChange, onChangeCat}) => {
   const {t} = useTranslation();
   const cat = useSelector(state => selectCat(state, visit.catId));
@@ -26,7 +26,7 @@ export const VisitHeader = ({visit, timeInput, onChange, onChangeCat}) => {
 
   return (
     <>
-      <SheetHeader timeInput={timeInput}>
+      <EntrySheetHeader timeInput={timeInput}>
         <Touchable
           aria-label={t('entry.changeCatOrKind', {title})}
           aria-expanded={isExpanded}
@@ -39,12 +39,12 @@ export const VisitHeader = ({visit, timeInput, onChange, onChangeCat}) => {
             size={16}
           />
         </Touchable>
-      </SheetHeader>
+      </EntrySheetHeader>
       {isExpanded && (hasSeveralCats || !cat) && (
         <CatChips
           label={t('entry.cat')}
           catId={visit.catId}
-          offersUnknown
+          includesUnknownCat
           onChange={onChangeCat}
         />
       )}

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useFormatter} from '../../hooks/useFormatter';
-import {useUndoToast} from '../../hooks/useLogVisit';
 import {useMountTime} from '../../hooks/useMountTime';
 import {useTimeInput} from '../../hooks/useTimeInput';
+import {useUndoToast} from '../../hooks/useUndoToast';
 import {selectCat} from '../../store/cats/catsSlice';
 import {addEntry, editEntry} from '../../store/entries/entryThunks';
 import {selectRegion} from '../../store/runtime/runtimeSlice';
@@ -15,12 +15,12 @@ import {AppText} from '../common/AppText';
 import {Sheet} from '../common/Sheet';
 import {TextField} from '../common/TextField';
 import {EntryActions} from './EntryActions';
-import {SheetHeader} from './SheetHeader';
+import {EntrySheetHeader} from './EntrySheetHeader';
 
 export const WeightEditor = ({catId, weight, initialTime}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const offerUndo = useUndoToast();
+  const showUndoToast = useUndoToast();
   const mountTime = useMountTime();
   const {formatWeight, formatWeightNumber} = useFormatter();
   const {weightUnit} = useSelector(selectRegion);
@@ -51,7 +51,7 @@ export const WeightEditor = ({catId, weight, initialTime}) => {
     if (weight) {
       await dispatch(editEntry(weight.id, fields));
     } else {
-      offerUndo(await dispatch(addEntry({catId, ...fields})));
+      showUndoToast(await dispatch(addEntry({catId, ...fields})));
     }
     closeSheet();
   };
@@ -84,11 +84,11 @@ export const WeightEditor = ({catId, weight, initialTime}) => {
 
   return (
     <Sheet footer={footer}>
-      <SheetHeader timeInput={timeInput}>
+      <EntrySheetHeader timeInput={timeInput}>
         <AppText role="heading" variant="heading">
           {`${cat.name} · ${t('entry.weight')}`}
         </AppText>
-      </SheetHeader>
+      </EntrySheetHeader>
     </Sheet>
   );
 };

@@ -20,12 +20,12 @@ export const CreateCard = () => {
   const navigation = useNavigation();
   const cats = useSelector(selectAllCats);
   const isPaid = useSelector(selectIsPaid);
-  const [sharedIds, setSharedIds] = useState(cats.map(cat => cat.id));
+  const [sharedCatIds, setSharedCatIds] = useState(cats.map(cat => cat.id));
   const {runAction, isBusy, errorMessage} = useAsyncAction();
 
   const startHousehold = () =>
     isPaid
-      ? runAction(() => dispatch(createHousehold(sharedIds)))
+      ? runAction(() => dispatch(createHousehold(sharedCatIds)))
       : navigation.navigate('Upgrade');
 
   return (
@@ -43,8 +43,8 @@ export const CreateCard = () => {
             role="checkbox"
             cat={cat}
             detail={cat.archived ? t('cats.archived') : undefined}
-            isSelected={sharedIds.includes(cat.id)}
-            onPress={() => setSharedIds(toggleValue(sharedIds, cat.id))}
+            isSelected={sharedCatIds.includes(cat.id)}
+            onPress={() => setSharedCatIds(toggleValue(sharedCatIds, cat.id))}
           />
         ))}
       </View>

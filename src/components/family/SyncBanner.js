@@ -12,10 +12,10 @@ import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';
 import {SyncProgress} from './SyncProgress';
 
-// One or two failures are a passing gap in coverage.
+// One or two failures are usually a transient loss of connection.
 const PERSISTENT_FAILURE_COUNT = 3;
 
-/** Tells Home that its timers may lack what other members have logged. */
+/** Warns on Home that the timers may lack other members' entries. */
 export const SyncBanner = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();

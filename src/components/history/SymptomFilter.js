@@ -4,7 +4,7 @@ import {theme} from '../../styles/theme';
 import {SYMPTOM_PREDICATES} from '../../utils/symptoms';
 import {Chip} from '../common/Chip';
 
-// Vomit leads, so that it shows without scrolling at 320 dp.
+// Vomit is first, so that it shows without scrolling at 320 dp.
 const OPTIONS = [
   null,
   ...new Set(['vomit', ...Object.keys(SYMPTOM_PREDICATES)]),

@@ -42,7 +42,7 @@ export const RenewalFish = () => {
   const planSummary = usePlanSummary();
   const isVisible = useIsFishVisible();
 
-  const explainRenewal = async () => {
+  const openRenewalDialog = async () => {
     const isConfirmed = await askConfirmation({
       title: t('home.renewsSoon'),
       message: planSummary,
@@ -62,7 +62,7 @@ export const RenewalFish = () => {
         label={t('home.renewsSoon')}
         tone="amber"
         size={20}
-        onPress={explainRenewal}
+        onPress={openRenewalDialog}
       />
     )
   );

@@ -12,9 +12,9 @@ import {Icon} from '../common/Icon';
 import {Row} from '../common/Row';
 import {Touchable} from '../common/Touchable';
 
-const isBlank = timer => timer.status === 'empty' || timer.isLoading;
+const isEmptyOrLoading = timer => timer.status === 'empty' || timer.isLoading;
 
-// A poop resets the timer, which must not make a cat that has not peed look fine.
+// A poop resets the timer, so a pee can be overdue while `isRed` is false.
 const hasPeeWarning = timer => timer.isPeeOverdue && !timer.isRed;
 
 const useTileText = timer => {
@@ -32,7 +32,7 @@ const useTileText = timer => {
   });
   const spokenParts = [
     timer.cat.name,
-    ...(isBlank(timer)
+    ...(isEmptyOrLoading(timer)
       ? [emptyText]
       : [t('home.spokenHours', {count: timer.elapsedHours}), detailText]),
     timer.isRed && t('home.overdue'),
@@ -80,7 +80,7 @@ export const TimerTile = ({timer, isSelected, onPress, style}) => {
         )}
         {isSelected && <Icon glyph={CircleCheck} tone={markTone} size={18} />}
       </Row>
-      {isBlank(timer) ? (
+      {isEmptyOrLoading(timer) ? (
         <AppText variant="subheading" tone="muted" style={styles.emptyText}>
           {emptyText}
         </AppText>

@@ -8,7 +8,7 @@ import {isPee, isPoop} from '../../utils/entries';
 import {EntryList} from '../entries/EntryList';
 import {SummaryLink} from './SummaryLink';
 
-/** The cat's counts for today. A single cat leaves room for its entries too. */
+/** The counts of `cat` for today, and its entries when it is the only cat. */
 export const TodaySummary = ({cat}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -41,7 +41,7 @@ export const FirstCatStep = ({form, onBack}) => {
           />
           <ListRow
             icon={ArchiveRestore}
-            title={t('onboarding.restore')}
+            title={t('restore.title')}
             onPress={() => navigation.navigate('Restore')}
           />
         </ListCard>

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {theme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 
-/** One part of the preview's card. `note` follows `children` in small print. */
+/** One part of the preview's card. `note` is small text after `children`. */
 export const PreviewSection = ({title, note, children}) => (
   <View style={styles.section}>
     <AppText role="heading" variant="label">

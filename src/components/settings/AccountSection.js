@@ -26,15 +26,15 @@ import {Section} from '../common/Section';
 const PhotoBackupRow = () => {
   const {t} = useTranslation();
   const isPaid = useSelector(selectIsPaid);
-  const waitingCount = useSelector(selectPhotosToUpload).length;
-  const status = isPaid
-    ? t('settings.photosWaiting', {count: waitingCount})
+  const pendingUploadCount = useSelector(selectPhotosToUpload).length;
+  const statusText = isPaid
+    ? t('settings.photosWaiting', {count: pendingUploadCount})
     : t('settings.photosPaid');
   return (
     <ListRow
       icon={Cloud}
       title={t('settings.photoBackup')}
-      detail={`${status} ${t('settings.photosOnNewPhone')}`}
+      detail={`${statusText} ${t('settings.photosOnNewPhone')}`}
     />
   );
 };

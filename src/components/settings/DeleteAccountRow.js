@@ -17,18 +17,18 @@ import {ListCard} from '../common/Card';
 import {ErrorText} from '../common/ErrorText';
 import {ListRow} from '../common/ListRow';
 
-const useConsequences = isSignedIn => {
+const useDeletionMessage = isSignedIn => {
   const {t} = useTranslation();
   const hasAccount = useSelector(selectUserId) !== null;
   const isInHousehold = useSelector(selectHouseholdId) !== null;
   const isOwner = useSelector(selectIsOwner);
   const hasOwnSubscription = useSelector(selectHasOwnSubscription);
-  const waitingCount = useSelector(selectWaitingChangeCount);
+  const pendingChangeCount = useSelector(selectWaitingChangeCount);
   const keys = [
     isSignedIn ? 'account.message' : 'phone.message',
     !isSignedIn && hasAccount && 'accountStays',
     isSignedIn && isInHousehold && (isOwner ? 'owner' : 'member'),
-    waitingCount > 0 && 'unsent',
+    pendingChangeCount > 0 && 'unsent',
     (isSignedIn || hasOwnSubscription) && 'subscription',
   ];
   return keys
@@ -46,7 +46,7 @@ export const DeleteAccountRow = () => {
   const {runAction, isBusy, errorMessage} = useAsyncAction();
   const isSignedIn = useSelector(selectIsSignedIn);
   const hasOwnSubscription = useSelector(selectHasOwnSubscription);
-  const message = useConsequences(isSignedIn);
+  const message = useDeletionMessage(isSignedIn);
   const scope = isSignedIn ? 'account' : 'phone';
 
   const confirmDeletion = async () => {

@@ -27,7 +27,7 @@ export const PurchaseForm = () => {
   const {plans, errorMessage: loadError, loadPlans} = usePlans();
   const {runAction, isBusy, errorMessage} = useAsyncAction();
   const [chosenPlan, setChosenPlan] = useState(currentPlan);
-  const [status, setStatus] = useState(null);
+  const [purchaseStatus, setPurchaseStatus] = useState(null);
 
   if (loadError) {
     return (
@@ -47,14 +47,15 @@ export const PurchaseForm = () => {
   const selectedPlan = chosenPlan ?? offers[0].plan;
   const buyPlan = () =>
     runAction(async () =>
-      setStatus(await dispatch(purchasePlan(selectedPlan))),
+      setPurchaseStatus(await dispatch(purchasePlan(selectedPlan))),
     );
-  // A store can hold a change of plan back until the next renewal.
-  const isWaiting =
-    ['pending', 'purchased'].includes(status) && selectedPlan !== currentPlan;
+  // A store can defer a plan change until the next renewal.
+  const isActivationPending =
+    ['pending', 'purchased'].includes(purchaseStatus) &&
+    selectedPlan !== currentPlan;
   const choosePlan = plan => {
     setChosenPlan(plan);
-    setStatus(null);
+    setPurchaseStatus(null);
   };
 
   return (
@@ -67,12 +68,12 @@ export const PurchaseForm = () => {
           onPress={() => choosePlan(offer.plan)}
         />
       ))}
-      {isWaiting && (
+      {isActivationPending && (
         <Banner
           severity="neutral"
           icon={Clock}
-          title={t(`upgrade.waiting.${status}Title`)}
-          message={t(`upgrade.waiting.${status}Message`)}
+          title={t(`upgrade.waiting.${purchaseStatus}Title`)}
+          message={t(`upgrade.waiting.${purchaseStatus}Message`)}
         />
       )}
       <ErrorText message={errorMessage} />

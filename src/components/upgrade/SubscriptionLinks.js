@@ -43,13 +43,13 @@ export const SubscriptionLinks = () => {
           onPress={openManagement}
         />
       </Row>
-      <Row style={styles.pages}>
+      <Row style={styles.centered}>
         {['terms', 'privacy'].map(page => (
           <Touchable
             key={page}
             role="link"
             onPress={() => openPage(page)}
-            style={styles.pages}>
+            style={styles.centered}>
             <AppText variant="caption">{t(`upgrade.${page}`)}</AppText>
           </Touchable>
         ))}
@@ -60,5 +60,5 @@ export const SubscriptionLinks = () => {
 
 const styles = StyleSheet.create({
   actions: {justifyContent: 'space-around', rowGap: 0},
-  pages: {justifyContent: 'center'},
+  centered: {justifyContent: 'center'},
 });

@@ -7,7 +7,6 @@ export const peeChart = {
 };
 
 export const calendar = {
-  exportPdf: 'Export PDF',
   range: '{{firstDate}} – {{lastDate}}',
   earlier: 'Earlier days',
   later: 'Later days',
@@ -34,7 +33,7 @@ export const weightTrend = {
   title: 'Weight {{weight}}',
   up: 'Up {{change}} since {{date}}',
   down: 'Down {{change}} since {{date}}',
-  steady: 'Same as on {{date}}',
+  unchanged: 'Same as on {{date}}',
   lastWeighed: 'Weighed on {{date}}',
   empty:
     'None logged from {{firstDate}} to {{lastDate}}. Tap a day to add one.',

@@ -6,7 +6,6 @@ export const onboarding = {
   permissionReason:
     'Allow notifications next, so that you hear when a cat has gone 24 hours without a pee.',
   alternatives: 'Already have logs?',
-  restore: 'Restore a backup',
 };
 
 export const cats = {

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {AppText} from '../../components/common/AppText';
 import {Sheet} from '../../components/common/Sheet';
+import {EntrySheetHeader} from '../../components/entries/EntrySheetHeader';
 import {LogButtons} from '../../components/entries/LogButtons';
-import {SheetHeader} from '../../components/entries/SheetHeader';
 import {useServices} from '../../contexts/ServicesContext';
 import {useLogVisit} from '../../hooks/useLogVisit';
 import {useMountTime} from '../../hooks/useMountTime';
@@ -29,11 +29,11 @@ export const AddEntrySheet = ({route, navigation}) => {
 
   return (
     <Sheet>
-      <SheetHeader timeInput={timeInput}>
+      <EntrySheetHeader timeInput={timeInput}>
         <AppText role="heading" variant="heading">
           {t('entry.addFor', {name: cat.name})}
         </AppText>
-      </SheetHeader>
+      </EntrySheetHeader>
       {!timeInput.errorMessage && (
         <LogButtons
           onLogVisit={kind => logVisit(kind, {catId, ...time})}

@@ -24,7 +24,8 @@ export const CatPickerSheet = ({route, navigation}) => {
   const timers = useSelector(selectTimers);
   const selectedCat = useSelector(selectSelectedCat);
   const hasSeveralCats = useSelector(selectHasSeveralCats);
-  const isUnknown = useSelector(selectIsUnknownCatSelected) && isForLogging;
+  const isUnknownCatSelected =
+    useSelector(selectIsUnknownCatSelected) && isForLogging;
   const isInHousehold = useSelector(selectHouseholdId) !== null;
 
   const dispatchAndClose = action => {
@@ -53,7 +54,7 @@ export const CatPickerSheet = ({route, navigation}) => {
             cat={timer.cat}
             detail={describeCat(timer)}
             tone={timer.isRed ? 'redText' : undefined}
-            isSelected={!isUnknown && timer.cat === selectedCat}
+            isSelected={!isUnknownCatSelected && timer.cat === selectedCat}
             onPress={() => dispatchAndClose(catSelected(timer.cat.id))}
           />
         ))}
@@ -61,7 +62,7 @@ export const CatPickerSheet = ({route, navigation}) => {
           <CatChoiceRow
             cat={null}
             detail={t('cats.notSureDetail')}
-            isSelected={isUnknown}
+            isSelected={isUnknownCatSelected}
             onPress={() => dispatchAndClose(unknownCatSelected())}
           />
         )}

@@ -2,15 +2,15 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {VisitEditor} from '../../components/entries/VisitEditor';
 import {useCloseWhenDeleted} from '../../hooks/useCloseWhenDeleted';
-import {useUndoToast} from '../../hooks/useLogVisit';
+import {useUndoToast} from '../../hooks/useUndoToast';
 import {selectEntry} from '../../store/entries/entrySelectors';
 import {moveEntryToCat} from '../../store/entries/entryThunks';
 
-/** The chip sheet. The visit is already stored, and each change is stored at once. */
+/** Edits a visit that is already stored. Each change is stored at once. */
 export const VisitSheet = ({route}) => {
   const {isNew = false} = route.params;
   const dispatch = useDispatch();
-  const offerUndo = useUndoToast();
+  const showUndoToast = useUndoToast();
   // Moving the visit to another cat gives it a new id.
   const [{catId, entryId}, setReference] = useState(route.params);
   const visit = useSelector(state => selectEntry(state, catId, entryId));
@@ -20,7 +20,7 @@ export const VisitSheet = ({route}) => {
     const movedVisit = dispatch(moveEntryToCat(entryId, newCatId));
     setReference({catId: newCatId, entryId: movedVisit.id});
     if (isNew) {
-      offerUndo(movedVisit);
+      showUndoToast(movedVisit);
     }
   };
 

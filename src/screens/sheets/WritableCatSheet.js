@@ -15,11 +15,11 @@ export const WritableCatSheet = ({navigation}) => {
   const dispatch = useDispatch();
   const cats = useSelector(selectActiveCats);
   const writableCatId = useSelector(selectSoleWritableCat)?.id;
-  const [chosenId, setChosenId] = useState(writableCatId);
+  const [selectedCatId, setSelectedCatId] = useState(writableCatId);
 
-  const saveChoice = () => {
-    if (chosenId !== writableCatId) {
-      dispatch(writableCatChanged(chosenId));
+  const saveSelection = () => {
+    if (selectedCatId !== writableCatId) {
+      dispatch(writableCatChanged(selectedCatId));
     }
     navigation.goBack();
   };
@@ -27,15 +27,15 @@ export const WritableCatSheet = ({navigation}) => {
   return (
     <Sheet
       title={t('cats.writableTitle')}
-      footer={<Button label={t('common.save')} onPress={saveChoice} />}>
+      footer={<Button label={t('common.save')} onPress={saveSelection} />}>
       <AppText variant="small">{t('cats.writableMessage')}</AppText>
       <View role="radiogroup">
         {cats.map(cat => (
           <CatChoiceRow
             key={cat.id}
             cat={cat}
-            isSelected={cat.id === chosenId}
-            onPress={() => setChosenId(cat.id)}
+            isSelected={cat.id === selectedCatId}
+            onPress={() => setSelectedCatId(cat.id)}
           />
         ))}
       </View>

@@ -35,15 +35,15 @@ export const createListValidator = (lists, onProgress) => {
   const validateRecord = createRecordValidator();
   const totalCount =
     lists.cats.length + lists.visits.length + lists.weights.length;
-  let doneCount = 0;
+  let processedCount = 0;
   const batchOptions = {
     batchSize: BATCH_SIZE,
-    onProgress: () => onProgress(doneCount / Math.max(totalCount, 1)),
+    onProgress: () => onProgress(processedCount / Math.max(totalCount, 1)),
   };
 
   return (listName, handleResults) =>
     processInBatches(lists[listName], batchOptions, values => {
-      doneCount += values.length;
+      processedCount += values.length;
       return handleResults(
         values.map(value => validateRecord(RECORD_TYPES[listName], value)),
       );

@@ -1,6 +1,6 @@
 import {isWeight} from '../entries';
-import {summarizeOccurrences} from '../symptoms';
 import {groupBy} from '../groupBy';
+import {summarizeOccurrences} from '../symptoms';
 
 const countEntries = entries => {
   const weightCount = entries.filter(isWeight).length;

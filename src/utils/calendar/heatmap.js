@@ -1,8 +1,8 @@
 import {isVisit} from '../entries';
+import {groupBy} from '../groupBy';
 import {countPeesByDay, listLoggedCounts} from '../peeCounts';
 import {SYMPTOM_PREDICATES} from '../symptoms';
 import {getEntryDay, listDays} from '../time';
-import {groupBy} from '../groupBy';
 
 export const USUAL_WINDOW_DAYS = 14;
 

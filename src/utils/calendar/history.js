@@ -1,6 +1,6 @@
+import {groupBy} from '../groupBy';
 import {summarizeOccurrences} from '../symptoms';
 import {getEntryDay} from '../time';
-import {groupBy} from '../groupBy';
 
 export const RECENT_DAYS = 7;
 

@@ -1,4 +1,5 @@
 import {t} from '../../languages/i18n';
+import {compareWeights} from '../calendar/compareWeights';
 import {getEntryDay} from '../time';
 
 /**
@@ -23,13 +24,14 @@ export const describeWeightChange = ({weights, earlierWeight}, formatter) => {
   if (!reference) {
     return latestText;
   }
-  const changeGrams = Math.abs(latest.grams - reference.grams);
-  const change = formatWeight(changeGrams);
-  const direction = latest.grams > reference.grams ? 'up' : 'down';
-  const changeKey = change === formatWeight(0) ? 'unchanged' : direction;
-  const changeText = t(`report.weight.${changeKey}`, {
+  const {direction, changeGrams} = compareWeights(
+    reference,
+    latest,
+    formatWeight,
+  );
+  const changeText = t(`report.weight.${direction}`, {
     ...formatReading(reference),
-    change,
+    change: formatWeight(changeGrams),
     percent: formatNumber((100 * changeGrams) / reference.grams),
   });
   return `${latestText}\n${changeText}`;

@@ -4,7 +4,6 @@ export const createReportFormatter = formatter => {
   return {
     ...formatter,
     formatDay,
-    formatRelativeDay: formatDay,
     formatDayRange: ({firstDay, lastDay}) =>
       firstDay === lastDay
         ? formatDay(firstDay)

@@ -23,7 +23,7 @@ export const buildReportPdf = async (
 ) => {
   const trackStage = (start, end) => fraction =>
     onProgress(start + fraction * (end - start));
-  // `compress` stays off: it runs in one step that would freeze the screen.
+  // `compress` stays off: it runs in one step that would block the JS thread.
   const pdf = new jsPDF({
     unit: 'pt',
     format: paperSize,

@@ -17,10 +17,10 @@ const MIN_GRID_SPACING = 16;
 const MAX_DATE_LABEL_COUNT = 6;
 const DATE_LABEL_WIDTH = 52;
 const MAX_BAR_WIDTH = 28;
-// A logged day with no pee keeps a sliver, to differ from an unlogged day.
+// A logged day with 0 pees still has a bar, to differ from an unlogged day.
 const MIN_BAR_HEIGHT = 2;
 const MAX_WEIGHT_MARKER_COUNT = 40;
-// A tighter scale would draw a bathroom scale's noise as a steep change.
+// A smaller span would draw measurement noise as a steep change.
 const MIN_WEIGHT_SPAN_RATIO = 0.1;
 
 const style = TEXT_STYLES.caption;
@@ -36,10 +36,10 @@ const drawBar = (pdf, {centerX, top, bottom, width}) =>
     .rect(centerX - width / 2, top, width, bottom - top, 'F');
 
 const drawDot = (pdf, x, y, radius) =>
-  pdf.setFillColor(GRAYS.ink).circle(x, y, radius, 'F');
+  pdf.setFillColor(GRAYS.black).circle(x, y, radius, 'F');
 
 const drawDashedLine = (pdf, {x, width}, y) => {
-  pdf.setDrawColor(GRAYS.ink).setLineWidth(1).setLineDashPattern([4, 3], 0);
+  pdf.setDrawColor(GRAYS.black).setLineWidth(1).setLineDashPattern([4, 3], 0);
   pdf.line(x, y, x + width, y).setLineDashPattern([], 0);
 };
 
@@ -84,7 +84,7 @@ export const drawPeeChart = (pdf, pees, formatter, {y, height}) => {
     drawDashedLine(pdf, plot, getCountY(previousMean));
   }
 
-  drawRule(pdf, {...plot, y: bottom, gray: GRAYS.ink});
+  drawRule(pdf, {...plot, y: bottom, gray: GRAYS.black});
   const labelStep = Math.ceil(bars.length / MAX_DATE_LABEL_COUNT);
   // Counted from the end, because the latest days matter most.
   for (let index = bars.length - 1; index >= 0; index -= labelStep) {
@@ -118,7 +118,7 @@ export const drawWeightChart = (pdf, weights, formatter, box) => {
     const label = formatter.formatWeight(grams);
     drawGridLine(pdf, {x, width}, label, getGramsY(grams));
   }
-  pdf.setDrawColor(GRAYS.ink).setLineWidth(0.8).setLineJoin('round');
+  pdf.setDrawColor(GRAYS.black).setLineWidth(0.8).setLineJoin('round');
   pdf.moveTo(...points[0]);
   points.slice(1).forEach(point => pdf.lineTo(...point));
   pdf.stroke();

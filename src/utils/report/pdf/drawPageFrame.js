@@ -3,7 +3,7 @@ import {drawRule, drawText, getContentBox, TEXT_STYLES} from './pageLayout';
 
 const HEADER_TOP = 28;
 
-/** Draws the header and the footer, so that a loose sheet can be filed. */
+/** Draws the header and the footer, which identify the report on every page. */
 export const drawPageFrame = (
   pdf,
   {report, summary, formatter},

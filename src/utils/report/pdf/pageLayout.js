@@ -1,7 +1,7 @@
 import {toPrintableText} from '../printableText';
 
-// Lengths are in points. Each draw function takes the `y` of its top edge and
-// returns that of its bottom edge.
+// Lengths are in points. Each draw function here takes the `y` of its top edge
+// and returns that of its bottom edge.
 
 export const FONT_FAMILY = 'NotoSans';
 export const LINE_HEIGHT_FACTOR = 1.25;
@@ -10,15 +10,15 @@ export const SECTION_GAP = 12;
 export const HEADING_HEIGHT = 18;
 
 // Gray levels from 0 (black) to 255. Most clinics print in black and white.
-export const GRAYS = {ink: 0, muted: 80, bar: 160, rule: 200, shade: 236};
+export const GRAYS = {black: 0, muted: 80, bar: 160, rule: 200, shade: 236};
 
 export const TEXT_STYLES = {
-  title: {fontSize: 22, fontStyle: 'bold', textColor: GRAYS.ink},
-  figure: {fontSize: 15, fontStyle: 'bold', textColor: GRAYS.ink},
-  heading: {fontSize: 10.5, fontStyle: 'bold', textColor: GRAYS.ink},
-  subtitle: {fontSize: 10, fontStyle: 'normal', textColor: GRAYS.ink},
-  strong: {fontSize: 8.5, fontStyle: 'bold', textColor: GRAYS.ink},
-  body: {fontSize: 8.5, fontStyle: 'normal', textColor: GRAYS.ink},
+  title: {fontSize: 22, fontStyle: 'bold', textColor: GRAYS.black},
+  figure: {fontSize: 15, fontStyle: 'bold', textColor: GRAYS.black},
+  heading: {fontSize: 10.5, fontStyle: 'bold', textColor: GRAYS.black},
+  subtitle: {fontSize: 10, fontStyle: 'normal', textColor: GRAYS.black},
+  strong: {fontSize: 8.5, fontStyle: 'bold', textColor: GRAYS.black},
+  body: {fontSize: 8.5, fontStyle: 'normal', textColor: GRAYS.black},
   label: {fontSize: 7.5, fontStyle: 'bold', textColor: GRAYS.muted},
   caption: {fontSize: 7.5, fontStyle: 'normal', textColor: GRAYS.muted},
 };
@@ -80,6 +80,6 @@ export const drawRule = (
 
 export const drawHeading = (pdf, text, {x, y, width}) => {
   drawText(pdf, text, {x, y, style: TEXT_STYLES.heading});
-  drawRule(pdf, {x, y: y + HEADING_HEIGHT - 3, width, gray: GRAYS.ink});
+  drawRule(pdf, {x, y: y + HEADING_HEIGHT - 3, width, gray: GRAYS.black});
   return y + HEADING_HEIGHT;
 };

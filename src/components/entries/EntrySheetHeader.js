@@ -17,19 +17,19 @@ import {Row} from '../common/Row';
 import {Touchable} from '../common/Touchable';
 
 /** An entry sheet's title (`children`), beside the button that edits its time. */
-export const SheetHeader = ({timeInput, children}) => {
+export const EntrySheetHeader = ({timeInput, children}) => {
   const {t} = useTranslation();
   const {DateTimePicker, clock} = useServices();
   const {formatRelativeDay, formatTime} = useFormatter();
   const {uses24HourClock} = useSelector(selectRegion);
   const firstVisibleDay = useSelector(selectFirstVisibleDay);
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const {shownTime, pickTime, errorMessage} = timeInput;
-  const day = getEntryDay(shownTime);
-  const timeText = `${formatRelativeDay(day)}, ${formatTime(shownTime)}`;
+  const {displayedTime, pickTime, errorMessage} = timeInput;
+  const day = getEntryDay(displayedTime);
+  const timeText = `${formatRelativeDay(day)}, ${formatTime(displayedTime)}`;
   const confirmTime = at => {
-    setIsPicking(false);
+    setIsPickerOpen(false);
     pickTime(at);
   };
 
@@ -39,7 +39,7 @@ export const SheetHeader = ({timeInput, children}) => {
         {children}
         <Touchable
           aria-label={t('entry.timeLabel', {time: timeText})}
-          onPress={() => setIsPicking(true)}
+          onPress={() => setIsPickerOpen(true)}
           style={[styles.timeButton, errorMessage && styles.invalid]}>
           <Icon glyph={Clock} size={16} />
           <AppText variant="small" tone="body">
@@ -51,17 +51,17 @@ export const SheetHeader = ({timeInput, children}) => {
       {firstVisibleDay !== null && day < firstVisibleDay && (
         <AppText variant="small">{t('entry.hiddenByTier')}</AppText>
       )}
-      {isPicking && (
+      {isPickerOpen && (
         <DateTimePicker
           mode="datetime"
-          at={shownTime.at}
-          utcOffsetMinutes={shownTime.utcOffsetMinutes}
+          at={displayedTime.at}
+          utcOffsetMinutes={displayedTime.utcOffsetMinutes}
           maximumAt={clock.getNow() + MAX_FUTURE_MS}
           uses24HourClock={uses24HourClock}
           confirmLabel={t('common.done')}
           cancelLabel={t('common.cancel')}
           onConfirm={confirmTime}
-          onCancel={() => setIsPicking(false)}
+          onCancel={() => setIsPickerOpen(false)}
         />
       )}
     </>
