@@ -6,10 +6,10 @@ import {getEntryDay, listDays} from './time';
 /** A Map from each logged epoch day among `visits` to its number of pees. */
 export const countPeesByDay = visits => {
   const peeCounts = new Map();
-  for (const visit of visits) {
+  visits.forEach(visit => {
     const day = getEntryDay(visit);
     peeCounts.set(day, (peeCounts.get(day) ?? 0) + (isPee(visit) ? 1 : 0));
-  }
+  });
   return peeCounts;
 };
 

@@ -62,7 +62,7 @@ test("deleting a member's account sends the queued entries first", async () => {
   expect(owner.select(selectEntries, cat.id)).toHaveLength(1);
 });
 
-test('a household found by the poll after a lost response shares the ticked cats', async () => {
+test('a household found by the poll after a lost response shares the chosen cats', async () => {
   const owner = await startSignedInPhone(createBackend(), {
     tier: 'paid',
     cats: [cat],

@@ -64,6 +64,18 @@ test('an interrupted first download raises no warning', async () => {
   }).toEqual({figures: [], vibrationCount: 0});
 });
 
+test('a first download that keeps failing stops holding warnings back', async () => {
+  const {backend, owner} = await startPagedOwner();
+  await logPees(owner, 3);
+  const member = await startSignedInPhone(backend);
+  mockLaterPages(member, rejectRequest);
+  await joinOwner(member, owner);
+
+  await member.dispatch(runSync());
+
+  expect(member.services.vibration.vibrationCount).toBe(1);
+});
+
 test('an attempt logged during a download shows the straining card', async () => {
   const {backend, owner} = await startPagedOwner();
   const member = await startMember(backend, owner);

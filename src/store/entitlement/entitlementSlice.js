@@ -50,5 +50,3 @@ export const {entitlementReceived, renewalVerified, fishShown} =
 
 export const selectPlan = state => state.entitlement.plan;
 export const selectAutoRenew = state => state.entitlement.autoRenew;
-export const selectVerifiedRenewsAt = state =>
-  state.entitlement.verifiedRenewsAt;

@@ -16,11 +16,13 @@ import {selectNow, selectToday} from '../runtime/runtimeSlice';
 export const selectHasOwnSubscription = state =>
   isEntitlementActive(state.entitlement, selectNow(state));
 
+export const selectIsRenewalVerified = state =>
+  (state.entitlement.verifiedRenewsAt ?? 0) > selectNow(state);
+
 /** Google Play only allows an estimate, which the server's figure replaces. */
 export const selectRenewsAt = state => {
   const {platform, verifiedRenewsAt, renewsAt} = state.entitlement;
-  const isVerified =
-    platform === 'android' && verifiedRenewsAt > selectNow(state);
+  const isVerified = platform === 'android' && selectIsRenewalVerified(state);
   return isVerified ? verifiedRenewsAt : renewsAt;
 };
 

@@ -16,8 +16,8 @@ export const entriesSlice = createSlice({
   initialState: {},
   reducers: {
     entriesLoaded: replacePartitions,
-    // Its payload also has `changes`, a list of `{previous, entry}`, and their
-    // `source`: 'user', 'sync' or 'restore'.
+    // Its payload also has `changes`, a list of `{previous, entry}`, their
+    // `source` ('user', 'sync' or 'restore') and a `clockReading`.
     entriesChanged: replacePartitions,
   },
 });

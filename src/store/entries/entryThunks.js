@@ -5,7 +5,7 @@ import {getCatKey, getMonth} from '../../utils/partitions';
 import {SECOND_MS} from '../../utils/time';
 import {selectHouseholdId, selectUserId} from '../account/accountSlice';
 import {logButtonTapped, selectLastLogTapAt} from '../runtime/runtimeSlice';
-import {readClock} from '../runtime/runtimeThunks';
+import {getClockReading} from '../runtime/runtimeThunks';
 import {parseRowKey} from '../storage/entryRows';
 import {loadHistory} from '../storage/loadThunks';
 import {selectUnloadedKeys} from '../storage/storageSlice';
@@ -38,41 +38,45 @@ export const saveEntries = entries => async (dispatch, getState) => {
 };
 
 /** Stores a new entry, timed now unless `fields` has a time, and resolves to it. */
-export const addEntry = fields => async (dispatch, getState) => {
-  const {now, utcOffsetMinutes} = dispatch(readClock());
-  const newEntry = {
-    id: uuid.v4(),
-    ...(isVisit(fields) && EMPTY_VISIT_DETAILS),
-    at: now,
-    utcOffsetMinutes,
-    ...fields,
-    authorId: selectUserId(getState()),
-    updatedAt: now,
-    deleted: false,
+export const addEntry =
+  fields =>
+  async (dispatch, getState, {clock}) => {
+    const {now, utcOffsetMinutes} = getClockReading(clock);
+    const newEntry = {
+      id: uuid.v4(),
+      ...(isVisit(fields) && EMPTY_VISIT_DETAILS),
+      at: now,
+      utcOffsetMinutes,
+      ...fields,
+      authorId: selectUserId(getState()),
+      updatedAt: now,
+      deleted: false,
+    };
+    const entry = markHousehold(newEntry, selectHouseholdId(getState()));
+    await dispatch(saveEntries([entry]));
+    return entry;
   };
-  const entry = markHousehold(newEntry, selectHouseholdId(getState()));
-  await dispatch(saveEntries([entry]));
-  return entry;
-};
 
 /** Resolves to the new visit, or to null for the second tap of a double tap. */
-export const logVisitByTap = fields => async (dispatch, getState) => {
-  const {now} = dispatch(readClock());
-  if (Math.abs(now - selectLastLogTapAt(getState())) < REPEAT_TAP_MS) {
-    return null;
-  }
-  dispatch(logButtonTapped(now));
-  return dispatch(addEntry(fields));
-};
+export const logVisitByTap =
+  fields =>
+  async (dispatch, getState, {clock}) => {
+    const now = clock.getNow();
+    if (Math.abs(now - selectLastLogTapAt(getState())) < REPEAT_TAP_MS) {
+      return null;
+    }
+    dispatch(logButtonTapped(now));
+    return dispatch(addEntry(fields));
+  };
 
 /** Changes any of an entry's fields but `catId`. */
 export const editEntry =
   (entryId, fields) =>
-  async (dispatch, getState, {entryIndex}) => {
+  async (dispatch, getState, {entryIndex, clock}) => {
     if ('at' in fields && !selectIsMonthLoaded(getState(), fields.at)) {
       await dispatch(loadHistory());
     }
-    const {now} = dispatch(readClock());
+    const now = clock.getNow();
     const entry = entryIndex.get(entryId);
     if (!entry.deleted) {
       dispatch(mergeEntries([applyEdit(entry, fields, now)], 'user'));
@@ -85,8 +89,8 @@ export const editEntry =
  */
 export const moveEntryToCat =
   (entryId, catId) =>
-  (dispatch, getState, {entryIndex}) => {
-    const {now} = dispatch(readClock());
+  (dispatch, getState, {entryIndex, clock}) => {
+    const now = clock.getNow();
     const entry = entryIndex.get(entryId);
     // Two members who make the same move get the same id, and so one entry.
     const id = uuid.v5(getCatKey(catId), entryId);
@@ -103,8 +107,8 @@ export const moveEntryToCat =
 
 export const deleteEntry =
   entryId =>
-  (dispatch, getState, {entryIndex}) => {
-    const {now} = dispatch(readClock());
+  (dispatch, getState, {entryIndex, clock}) => {
+    const now = clock.getNow();
     const tombstone = buildTombstone(entryIndex.get(entryId), now);
     dispatch(mergeEntries([tombstone], 'user'));
   };

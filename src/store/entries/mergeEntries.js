@@ -1,6 +1,7 @@
+import {isNewer, isNewerOrTied} from '../../utils/merge';
+import {getClockReading} from '../runtime/runtimeThunks';
 import {getWritableRowKey} from '../storage/entryRows';
 import {selectUnreadableKeys} from '../storage/storageSlice';
-import {isNewer, isNewerOrTied} from '../../utils/merge';
 import {entriesChanged} from './entriesSlice';
 import {indexEntries} from './indexEntries';
 
@@ -11,7 +12,7 @@ import {indexEntries} from './indexEntries';
  */
 export const mergeEntries =
   (entries, source) =>
-  (dispatch, getState, {writeBuffer}) => {
+  (dispatch, getState, {writeBuffer, clock}) => {
     const {changes, partitions} = dispatch(
       indexEntries(entries, source === 'sync' ? isNewerOrTied : isNewer),
     );
@@ -23,6 +24,7 @@ export const mergeEntries =
       const rowKey = getWritableRowKey(partitionKey, unreadableKeys);
       writeBuffer.stageValue(rowKey, partition);
     }
-    dispatch(entriesChanged({partitions, changes, source}));
+    const clockReading = getClockReading(clock);
+    dispatch(entriesChanged({partitions, changes, source, clockReading}));
     return changes.length;
   };

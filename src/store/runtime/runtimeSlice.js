@@ -1,6 +1,7 @@
 import {createAction, createSelector, createSlice} from '@reduxjs/toolkit';
 import {createFormatter} from '../../utils/formatter';
 import {getEpochDay} from '../../utils/time';
+import {entriesChanged} from '../entries/entriesSlice';
 
 // What the phone reports about itself, and other state that a restart resets.
 export const runtimeSlice = createSlice({
@@ -16,9 +17,8 @@ export const runtimeSlice = createSlice({
     openedNotificationCount: 0,
   },
   reducers: {
-    clockRead: (state, {payload: {now, utcOffsetMinutes}}) => {
-      state.now = now;
-      state.utcOffsetMinutes = utcOffsetMinutes;
+    clockRead: (state, {payload: clockReading}) => {
+      Object.assign(state, clockReading);
     },
     regionRead: (state, {payload: region}) => {
       Object.assign(state.region, region);
@@ -41,6 +41,11 @@ export const runtimeSlice = createSlice({
     importFinished: state => {
       state.activeImportCount -= 1;
     },
+  },
+  extraReducers: builder => {
+    builder.addCase(entriesChanged, (state, {payload: {clockReading}}) => {
+      Object.assign(state, clockReading);
+    });
   },
 });
 

@@ -1,14 +1,15 @@
 import {clockRead, regionRead} from './runtimeSlice';
 
+export const getClockReading = clock => {
+  const now = clock.getNow();
+  return {now, utcOffsetMinutes: clock.getUtcOffsetMinutes(now)};
+};
+
 /** Brings the store's time up to date and returns `{now, utcOffsetMinutes}`. */
 export const readClock =
   () =>
-  (dispatch, getState, {clock}) => {
-    const now = clock.getNow();
-    const reading = {now, utcOffsetMinutes: clock.getUtcOffsetMinutes(now)};
-    dispatch(clockRead(reading));
-    return reading;
-  };
+  (dispatch, getState, {clock}) =>
+    dispatch(clockRead(getClockReading(clock))).payload;
 
 export const readDeviceState =
   () =>

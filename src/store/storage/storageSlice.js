@@ -28,8 +28,8 @@ export const storageSlice = createSlice({
         .filter(isUnread)
         .concat(failedKeys);
     },
-    writeFinished: (state, {payload: {isSaved}}) => {
-      state.hasWriteFailure = !isSaved;
+    writeFailureChanged: (state, {payload: hasFailure}) => {
+      state.hasWriteFailure = hasFailure;
     },
     storageErased: state => {
       state.unreadableKeys = [];
@@ -42,7 +42,7 @@ export const {
   storageOpened,
   storageOpenFailed,
   rowsRead,
-  writeFinished,
+  writeFailureChanged,
   storageErased,
 } = storageSlice.actions;
 

@@ -1,5 +1,9 @@
 import {loadHistory} from './loadThunks';
-import {storageErased, writeFinished} from './storageSlice';
+import {
+  selectHasWriteFailure,
+  storageErased,
+  writeFailureChanged,
+} from './storageSlice';
 
 /**
  * Writes every change made so far in one transaction, and resolves to whether
@@ -10,13 +14,15 @@ export const flushWrites =
   (dispatch, getState, {runTask, persistor, writeBuffer}) =>
     runTask('flushWrites', async () => {
       // This stages the slices synchronously. An await before the commit would
-      // let an entry change without its place in the sync queue.
+      // let an entry change without its id in the sync queue.
       persistor.flush();
       const isSaved = await writeBuffer.commit().then(
         () => true,
         () => false,
       );
-      dispatch(writeFinished({isSaved}));
+      if (!isSaved || selectHasWriteFailure(getState())) {
+        dispatch(writeFailureChanged(!isSaved));
+      }
       return isSaved;
     });
 

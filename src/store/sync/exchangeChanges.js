@@ -17,17 +17,17 @@ import {accountInvalidated, syncProgressed} from './syncStatusSlice';
 const isCat = record => !isVisit(record) && !isWeight(record);
 
 // A private cat that the household also has is the same cat. It becomes shared,
-// unless the owner left it unticked.
+// unless the owner chose to keep it private.
 const mergeServerCats = serverCats => (dispatch, getState) => {
   const householdId = selectHouseholdId(getState());
   const {privateIds} = selectCatChoice(getState());
   const cats = serverCats.map(serverCat => {
     const localCat = selectCat(getState(), serverCat.id);
     const winner = isNewerOrTied(serverCat, localCat) ? serverCat : localCat;
-    const isUnticked = privateIds.includes(serverCat.id);
+    const isExcluded = privateIds.includes(serverCat.id);
     return {
       ...winner,
-      householdId: isUnticked ? localCat.householdId : householdId,
+      householdId: isExcluded ? localCat.householdId : householdId,
     };
   });
   if (cats.length > 0) {

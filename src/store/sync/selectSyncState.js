@@ -5,6 +5,14 @@ import {selectLastSyncAt} from '../settings/settingsSlice';
 import {selectWaitingChangeCount} from './syncQueue';
 import {selectSyncFailureCount, selectSyncProgress} from './syncStatusSlice';
 
+// One or two failures are a brief loss of coverage.
+const PERSISTENT_FAILURE_COUNT = 3;
+
+export const selectIsSyncStopped = state =>
+  !selectIsSignedIn(state) ||
+  selectIsHouseholdLapsed(state) ||
+  selectSyncFailureCount(state) >= PERSISTENT_FAILURE_COUNT;
+
 /** 'signedOut', 'lapsed', 'offline', 'failing', 'syncing' or 'upToDate'. */
 export const selectSyncState = state => {
   if (!selectIsSignedIn(state)) {

@@ -12,7 +12,7 @@ import {queueEntries, queueHistory} from './syncQueue';
 import {partitionsQueued, recordsQueued} from './syncSlice';
 import {runSync} from './syncThunks';
 
-// These two effects are synchronous, so a change and its place in the queue
+// These two effects are synchronous, so a change and its queued id
 // reach the disk in the same transaction.
 
 const queueChangedEntries = ({payload: {changes, source}}, {dispatch}) => {

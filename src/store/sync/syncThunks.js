@@ -8,10 +8,10 @@ import {
 import {registerSubscription} from '../account/accountThunks';
 import {refreshHousehold} from '../account/householdThunks';
 import {selectAllCats} from '../cats/catsSlice';
-import {selectVerifiedRenewsAt} from '../entitlement/entitlementSlice';
 import {
   selectHasOwnerLapsed,
   selectIsHouseholdLapsed,
+  selectIsRenewalVerified,
 } from '../entitlement/tierSelectors';
 import {reconcileNotifications} from '../notifications/notificationThunks';
 import {selectNow} from '../runtime/runtimeSlice';
@@ -54,7 +54,7 @@ const refreshStaleAccount = () => async (dispatch, getState) => {
     return;
   }
   dispatch(accountRefreshStarted());
-  if (selectVerifiedRenewsAt(getState()) <= selectNow(getState())) {
+  if (!selectIsRenewalVerified(getState())) {
     await dispatch(checkSubscription());
   }
   await dispatch(refreshHousehold());
