@@ -5,7 +5,7 @@ import {
   createFakeFileSystem,
 } from '../fakes/fakeFiles.js';
 import {createElement} from './createElement.js';
-import {phoneNumber} from './settings.js';
+import {phoneId} from './settings.js';
 
 const MAX_PHOTO_PIXELS = 1600;
 
@@ -17,7 +17,7 @@ const readFontAsset = async fileName => {
 // The fake file system, with its photos mirrored to IndexedDB.
 const openFileSystem = async () => {
   const fake = createFakeFileSystem(readFontAsset);
-  const database = createAsyncStorage(`photos-${phoneNumber}`);
+  const database = createAsyncStorage(`photos-${phoneId}`);
   const photos = await database.getMany(await database.getAllKeys());
   for (const [localPath, content] of Object.entries(photos)) {
     fake.files.set(localPath, {content, encoding: 'base64'});

@@ -7,7 +7,7 @@ import {createFakeBilling} from '../fakes/fakeBilling.js';
 import {createFakeNotifications} from '../fakes/fakeNotifications.js';
 import {createFakeServices} from '../fakes/fakeServices.js';
 import {openFileServices} from './browserFiles.js';
-import {phoneNumber, readSetting, serverUrl, writeSetting} from './settings.js';
+import {phoneId, readSetting, serverUrl, writeSetting} from './settings.js';
 
 const clock = {
   getNow: () => Date.now() + (readSetting('clockOffsetMs') ?? 0),
@@ -50,7 +50,7 @@ export const openBrowserServices = async () => {
     links: createLinks(),
     localization: createLocalization(),
     notifications,
-    storage: createStorage(`pawtally-${phoneNumber}`),
+    storage: createStorage(`pawtally-${phoneId}`),
     tokenStorage,
   };
 };

@@ -7,7 +7,7 @@ import {openStorage} from '../../src/store/storage/loadThunks.js';
 import {flushWrites} from '../../src/store/storage/writeThunks.js';
 import {generateSampleHousehold} from '../sampleHousehold.js';
 import {openBrowserServices} from './browserServices.js';
-import {phoneNumber, readSetting, writeSetting} from './settings.js';
+import {phoneId, readSetting, writeSetting} from './settings.js';
 
 const updateConnection = ({networkStatus}) =>
   networkStatus.setConnected(navigator.onLine && !readSetting('isOffline'));
@@ -29,7 +29,7 @@ const createControls = (store, services) => {
       const {cats, entries} = generateSampleHousehold({
         now: clock.getNow(),
         getUtcOffsetMinutes: clock.getUtcOffsetMinutes,
-        seed: Number(phoneNumber),
+        seed: Number(phoneId),
         ...options,
       });
       await store.dispatch(openStorage());

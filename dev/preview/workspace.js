@@ -3,10 +3,10 @@ import {createPanel} from './panel.js';
 
 const REFRESH_INTERVAL_MS = 1000;
 
-const addPhone = (workspace, phoneNumber, ...extraControls) => {
-  const title = `Phone ${phoneNumber}`;
+const addPhone = (workspace, phoneId, ...extraControls) => {
+  const title = `Phone ${phoneId}`;
   const url = new URL(window.location);
-  url.searchParams.set('phone', phoneNumber);
+  url.searchParams.set('phone', phoneId);
   const frame = createElement('iframe', {title, src: url});
   const aside = createElement('aside', {ariaLabel: `${title} controls`});
 

@@ -1,9 +1,9 @@
 import pg from 'pg';
+import {CONNECTION_TIMEOUT_MS} from '../../server/database/database.js';
 
 export const DEFAULT_DATABASE_URL =
   'postgres://postgres:postgres@127.0.0.1:5432/pawtally';
 
-const CONNECTION_TIMEOUT_MS = 5000;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
 export const replaceDatabaseName = (databaseUrl, name) => {

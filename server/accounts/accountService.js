@@ -20,18 +20,18 @@ const lockAffectedHouseholds = async (transaction, {userId, photoIds}) => {
 };
 
 // A new revision sends each record to every phone, where it wins the tie.
-// Raising updated_at instead could defeat an edit that waits on a phone.
+// Raising updated_at instead could override an edit queued on a phone.
 const anonymizeRecords = (transaction, {householdId, userId, photoIds}) =>
   transaction.query(
     `WITH affected AS (
-       SELECT id, type, row_number() OVER (ORDER BY revision) AS number
+       SELECT id, type, row_number() OVER (ORDER BY revision) AS ordinal
        FROM records
        WHERE household_id = $1 AND (author_id = $2 OR photo_id = ANY ($3))
      ), anonymized AS (
        UPDATE records SET
          author_id = nullif(author_id, $2),
          photo_id = CASE WHEN photo_id = ANY ($3) THEN NULL ELSE photo_id END,
-         revision = (SELECT revision FROM households WHERE id = $1) + number
+         revision = (SELECT revision FROM households WHERE id = $1) + ordinal
        FROM affected
        WHERE (records.id, records.type, household_id)
          = (affected.id, affected.type, $1)

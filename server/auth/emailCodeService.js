@@ -63,17 +63,17 @@ export const createEmailCodeService = ({database, mailer}) => {
     const {rows} = await database.query(
       `UPDATE email_codes SET attempt_count = attempt_count + 1
        WHERE email_hash = $1 AND expires_at > now()
-       RETURNING attempt_count AS "number", code_hash = $2 AS "isCorrect"`,
+       RETURNING attempt_count AS "attemptCount", code_hash = $2 AS "isCorrect"`,
       hashes,
     );
-    const [attempt] = rows;
-    if (attempt?.number > MAX_ATTEMPTS) {
+    const {attemptCount, isCorrect} = rows[0] ?? {};
+    if (attemptCount > MAX_ATTEMPTS) {
       throw new ApiError(
         'RATE_LIMITED',
         `The limit of ${MAX_ATTEMPTS} attempts per code is reached`,
       );
     }
-    if (!attempt?.isCorrect) {
+    if (!isCorrect) {
       throw createInvalidCodeError();
     }
     // Of concurrent correct attempts, only one deletes the row.

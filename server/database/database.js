@@ -6,14 +6,14 @@ export const CONNECTION_TIMEOUT_MS = 5000;
 const SOCKET_TIMEOUT_MS = 60_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
-// SQLSTATEs that do not blame the statement: a refused or lost connection, a
+// SQLSTATEs not caused by the statement: a refused or lost connection, a
 // read-only standby, a deadlock, exhausted resources, or a shutdown.
 const UNAVAILABLE_SQLSTATE = /^(08|25006|28|3D|40|53|55|57)/;
 
 const createUnavailableError = cause =>
   new ApiError('DATABASE_UNAVAILABLE', 'The database is unavailable', {cause});
 
-// Frees a connection whose peer has vanished. pg's query_timeout would too, but
+// Closes a half-open connection. pg's query_timeout would detect one too, but
 // it keeps every result in memory until the next full garbage collection.
 const createSocket = () => {
   const socket = new Socket();
@@ -53,7 +53,7 @@ export const createDatabase = ({databaseUrl, onConnectionError}) => {
     types,
   });
   pool.on('error', onConnectionError);
-  // The pool listens only to idle clients, and an unheard error ends the process.
+  // The pool covers only idle clients, and an unhandled 'error' ends the process.
   pool.on('connect', client => client.on('error', onConnectionError));
 
   /** Commits if `runQueries(transaction)` resolves, and rolls back otherwise. */

@@ -16,7 +16,7 @@ const buildColumnArrays = uploads => [
 // The arrays of buildColumnArrays, passed as $3 to $7, as numbered rows.
 const UPLOADS_TABLE = `
   unnest($3::uuid[], $4::record_type[], $5::bigint[], $6::uuid[], $7::text[])
-  WITH ORDINALITY AS uploads (id, type, updated_at, photo_id, json_members, number)`;
+  WITH ORDINALITY AS uploads (id, type, updated_at, photo_id, json_members, ordinal)`;
 
 /**
  * Stores each upload that is newer than its stored version, and returns their
@@ -38,7 +38,7 @@ export const writeRecords = async (
      ), written AS (
        INSERT INTO records (household_id, id, type, revision, updated_at,
          author_id, photo_id, json_members)
-       SELECT $1, id, type, household.revision + number, updated_at,
+       SELECT $1, id, type, household.revision + ordinal, updated_at,
          CASE WHEN type <> 'cat' THEN $2 END, photo_id, json_members
        FROM household, ${UPLOADS_TABLE}
        ON CONFLICT (id, type, household_id) DO UPDATE SET

@@ -1,4 +1,4 @@
-import {createHash} from 'node:crypto';
+import {hash} from 'node:crypto';
 import {createGooglePlayClient} from './googlePlayClient.js';
 import {INACTIVE_VERDICT, findPlan} from './verdicts.js';
 
@@ -27,8 +27,6 @@ const isEntitled = ({subscriptionState, canceledStateContext}, expiresAt) => {
   }
 };
 
-const hashToken = token => createHash('sha256').update(token).digest('hex');
-
 export const createGooglePlayVerifier = (settings, fetch) => {
   const client = createGooglePlayClient(settings, fetch);
 
@@ -53,7 +51,7 @@ export const createGooglePlayVerifier = (settings, fetch) => {
     const originalToken = await findOriginalToken(purchaseToken, subscription);
     return {
       isActive: true,
-      purchaseId: `android:${hashToken(originalToken)}`,
+      purchaseId: `android:${hash('sha256', originalToken)}`,
       plan: findPlan(currentItem.productId),
       expiresAt: getExpiresAt(currentItem),
       autoRenew: subscription.lineItems.some(
