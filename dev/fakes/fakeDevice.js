@@ -75,13 +75,3 @@ export const createFakeLinks = () => {
     },
   };
 };
-
-export const createFakeSplashScreen = () => {
-  const splashScreen = {
-    isHidden: false,
-    hide: async () => {
-      splashScreen.isHidden = true;
-    },
-  };
-  return splashScreen;
-};

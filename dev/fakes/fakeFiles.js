@@ -53,11 +53,9 @@ export const createFakeFileSystem = (readFontAsset = rejectFontAsset) => {
 
 export const createFakeShareSheet = () => {
   const sharedFiles = [];
-  const sharedTexts = [];
   let isDismissed = false;
   return {
     sharedFiles,
-    sharedTexts,
     setDismissed: value => {
       isDismissed = value;
     },
@@ -67,11 +65,7 @@ export const createFakeShareSheet = () => {
       }
       return {isShared: !isDismissed};
     },
-    shareText: async message => {
-      if (!isDismissed) {
-        sharedTexts.push(message);
-      }
-    },
+    shareText: async () => {},
   };
 };
 

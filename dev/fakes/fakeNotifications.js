@@ -7,7 +7,6 @@ export const createFakeNotifications = clock => {
 
   const notifications = {
     scheduled,
-    dismissedIds: [],
     permissionRequestCount: 0,
     settingsOpenCount: 0,
     emit,
@@ -32,9 +31,7 @@ export const createFakeNotifications = clock => {
     cancelScheduled: async id => {
       scheduled.delete(id);
     },
-    dismissDisplayed: async id => {
-      notifications.dismissedIds.push(id);
-    },
+    dismissDisplayed: async () => {},
     cancelAll: async () => scheduled.clear(),
     // A phone no longer lists a notification once it has fired.
     getScheduledIds: async () =>

@@ -6,7 +6,6 @@ import {
   createFakeLinks,
   createFakeLocalization,
   createFakeNetworkStatus,
-  createFakeSplashScreen,
   createFakeVibration,
 } from './fakeDevice.js';
 import {
@@ -38,7 +37,7 @@ export const createFakeServices = ({now = Date.now(), readFontAsset} = {}) => {
     networkStatus: createFakeNetworkStatus(),
     notifications: createFakeNotifications(clock),
     shareSheet: createFakeShareSheet(),
-    splashScreen: createFakeSplashScreen(),
+    splashScreen: {hide: async () => {}},
     storage: createFakeStorage(),
     tokenStorage: createFakeTokenStorage(),
     vibration: createFakeVibration(),

@@ -1,24 +1,14 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {createServer} from 'node:net';
+import {findFreePorts} from '../../server/support/findFreePorts.mjs';
 
 const OUTPUT_TIMEOUT_MS = 120_000;
-
-const findFreePorts = async count => {
-  const servers = Array.from({length: count}, () =>
-    createServer().listen(0, '127.0.0.1'),
-  );
-  await Promise.all(servers.map(server => once(server, 'listening')));
-  const ports = servers.map(server => server.address().port);
-  await Promise.all(servers.map(server => once(server.close(), 'close')));
-  return ports;
-};
 
 /** Runs `npm run dev` on free ports, with `env` added to its environment. */
 export const startDevProcess = async env => {
   const [metroPort, serverPort] = await findFreePorts(2);
   const child = spawn(process.execPath, ['dev/start.js'], {
-    env: {...process.env, RCT_METRO_PORT: metroPort, PORT: serverPort, ...env},
+    env: {...process.env, RCT_METRO_PORT: metroPort, ...env, PORT: serverPort},
   });
   // 'close' waits for Metro and the server too, which share the child's pipes.
   const closed = once(child, 'close');
@@ -50,5 +40,5 @@ export const startDevProcess = async env => {
     await closed;
   };
 
-  return {serverUrl: `http://127.0.0.1:${serverPort}`, waitForOutput, stop};
+  return {waitForOutput, stop};
 };
