@@ -110,12 +110,18 @@ test('a blocked Android channel counts as denied', async () => {
   expect(await notifications.getPermission()).toBe('denied');
 });
 
-test('settings open through notifee on Android and through Linking on iOS', async () => {
-  const android = loadNotifications('android');
-  await android.notifications.openSettings();
-  const ios = loadNotifications('ios');
-  await ios.notifications.openSettings();
+test('settings open through notifee on Android', async () => {
+  const {notifications, native} = loadNotifications('android');
 
-  expect(android.native.openNotificationSettings).toHaveBeenCalledTimes(1);
-  expect(ios.Linking.openSettings).toHaveBeenCalledTimes(1);
+  await notifications.openSettings();
+
+  expect(native.openNotificationSettings).toHaveBeenCalledTimes(1);
+});
+
+test('settings open through Linking on iOS', async () => {
+  const {notifications, Linking} = loadNotifications('ios');
+
+  await notifications.openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });

@@ -14,6 +14,14 @@ const requestCodes = (length, email, headers) =>
     Array.from({length}, () => client.requestCode(email, headers)),
   );
 
+// Sequential, because hundreds at once can exceed the pool's connection timeout.
+const consumeIpQuota = async (requestCount, headers) => {
+  const email = generateEmail();
+  for (let index = 0; index < requestCount; index++) {
+    await client.requestCode(email, headers);
+  }
+};
+
 const runWithoutSmtp = async sendRequests => {
   client.smtp.isAvailable = false;
   const result = await sendRequests();
@@ -62,7 +70,7 @@ test('an SMTP failure keeps the previous code valid', async () => {
 
 test('a client IP address is limited to 300 requests an hour', async () => {
   const headers = {'x-forwarded-for': '203.0.113.1'};
-  await requestCodes(299, generateEmail(), headers);
+  await consumeIpQuota(299, headers);
 
   const counts = await requestCodes(2, generateEmail(), headers);
 
@@ -70,7 +78,7 @@ test('a client IP address is limited to 300 requests an hour', async () => {
 });
 
 test("one client's limit does not affect another behind the same proxy", async () => {
-  await requestCodes(301, generateEmail(), {'x-forwarded-for': '203.0.113.2'});
+  await consumeIpQuota(301, {'x-forwarded-for': '203.0.113.2'});
 
   const response = await client.requestCode(generateEmail(), {
     'x-forwarded-for': '203.0.113.3',
@@ -80,7 +88,7 @@ test("one client's limit does not affect another behind the same proxy", async (
 });
 
 test('a proxy that reports no client address is not limited', async () => {
-  await requestCodes(301, generateEmail());
+  await consumeIpQuota(301);
 
   assert.equal((await client.requestCode(generateEmail())).statusCode, 204);
 });

@@ -77,6 +77,7 @@ for (const [name, formatCode] of Object.entries({
 
 test("a code does not sign in to another person's account", async () => {
   const user = await client.signIn();
+  await client.requestCode(user.email);
   const {code} = await sendCodeToNewAddress();
 
   const response = await client.verifyCode(user.email, code);

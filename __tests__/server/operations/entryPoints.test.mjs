@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import http from 'node:http';
 import {test} from 'node:test';
 import {setTimeout} from 'node:timers/promises';
 import {replaceDatabaseName, runSql} from '../../../dev/server/postgres.js';
@@ -46,6 +48,17 @@ const signIn = async (url, {readCode}) => {
   return {...credentials, ...(await response.json())};
 };
 
+const waitUntilClosing = async url => {
+  const isAccepting = () =>
+    fetch(`${url}/health`).then(
+      ({ok}) => ok,
+      () => false,
+    );
+  while (await isAccepting()) {
+    await setTimeout(10);
+  }
+};
+
 test('the server refuses to start and names each missing setting', async context => {
   const {startServer} = await createScenario(context);
 
@@ -75,16 +88,23 @@ test('two servers can migrate an empty database at the same time', async context
 });
 
 test('SIGTERM lets a request in progress finish, then exits with 0', async context => {
-  const {startServer, query} = await createScenario(context);
+  const {startServer} = await createScenario(context);
   const server = startServer('server/index.js');
-  const response = requestCode(await server.waitForUrl(), 'ana@example.com');
-  // The request is counted before its mail is sent.
-  while ((await query('SELECT FROM rate_limits')).length === 0) {
-    await setTimeout(1);
-  }
+  const url = await server.waitForUrl();
+  const request = http.request(`${url}/auth/request-code`, {
+    method: 'POST',
+    headers: {'content-type': 'application/json', expect: '100-continue'},
+  });
+  const responseEvent = once(request, 'response');
+  await once(request, 'continue');
 
-  assert.equal(await server.stop(), 0);
-  assert.equal((await response).status, 204);
+  const exitCode = server.stop();
+  await waitUntilClosing(url);
+  request.end('{"email": "ana@example.com"}');
+
+  const [response] = await responseEvent;
+  assert.equal(response.statusCode, 204);
+  assert.equal(await exitCode, 0);
 });
 
 test('the production server refuses a development purchase token', async context => {

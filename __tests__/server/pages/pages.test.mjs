@@ -60,6 +60,7 @@ test('the mail says that its code deletes the account', async () => {
 
 test("a stranger's code deletes nothing and shows the form again", async () => {
   const user = await client.signIn();
+  await requestDeletionCode(user.email);
   const code = await requestDeletionCode(generateEmail());
 
   const html = await confirmDeletion(user.email, code);

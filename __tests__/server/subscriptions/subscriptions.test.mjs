@@ -128,10 +128,7 @@ test('a lapse removes nothing, and renewal accepts what waited', async () => {
   await member.sync({visits: [waitingVisit]});
 
   const {visits} = await owner.pullChanges();
-  assert.deepEqual(
-    visits.map(({note}) => note),
-    ['before', 'during'],
-  );
+  assert.deepEqual(visits.map(({note}) => note).sort(), ['before', 'during']);
 });
 
 test("a renewal reaches a member without the owner's phone", async () => {

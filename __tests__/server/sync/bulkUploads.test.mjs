@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {setTimeout} from 'node:timers/promises';
 import {buildVisit} from '../../support/buildRecords.js';
 import {countStatusCodes, createTestClient} from '../support/testClient.mjs';
 
@@ -29,8 +30,15 @@ test("a slow store does not delay another household's bulk upload", async contex
   const verdict = new Promise(resolve => {
     resolveVerdict = resolve;
   });
-  context.mock.method(client.storeVerifier, 'verifyPurchase', () => verdict);
+  const {mock} = context.mock.method(
+    client.storeVerifier,
+    'verifyPurchase',
+    () => verdict,
+  );
   const waitingResponses = [1, 2].map(() => waitingOwner.sync(buildChanges()));
+  while (mock.callCount() < 2) {
+    await setTimeout(10);
+  }
 
   const response = await owner.sync(buildChanges());
   resolveVerdict({isActive: false});
