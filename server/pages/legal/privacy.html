@@ -33,8 +33,9 @@
     <strong>Your household</strong>, if you create or join one: its members, the
     shared cats' names and birth years, and their entries, weights and notes,
     with the local time of each and who logged it. Entries that you log for an
-    unknown cat are shared with the household too. The records of a cat that you
-    keep private are not sent.
+    unknown cat are shared with the household too. Earlier or restored ones are
+    shared once you keep no cat private. The records of a cat that you keep
+    private are not sent.
   </li>
   <li>
     <strong>Backups of your photos</strong>, on the paid plan, including photos

@@ -16,8 +16,9 @@
 <p>
   The free plan covers one cat and shows the last 30 days. The paid plan adds
   unlimited cats, all of your history, daily checks for unusual changes, the PDF
-  for your vet, photo backup and family sharing. One subscription belongs to one
-  account and covers a household of up to 6 people, including you.
+  for your vet, photos on entries, photo backup and family sharing. One
+  subscription belongs to one account and covers a household of up to 6 people,
+  including you.
 </p>
 
 <h2>Your subscription</h2>
