@@ -36,7 +36,7 @@ test('the first run adds a cat, logs a pee and keeps it across a restart', async
   assert.deepEqual(preview.pageErrors, []);
 });
 
-test('check 9: a visit logged offline reaches a second phone after reconnecting', async () => {
+test('a visit logged offline reaches a second phone after reconnecting', async () => {
   const owner = await preview.openPhone({tier: 'paid'});
   await addFirstCat(owner);
   const inviteCode = await createHousehold(preview, owner, 'owner@example.com');

@@ -8,8 +8,8 @@
 <h2>On your phone</h2>
 <p>
   Your cats, entries, weights, notes and photos are kept on your phone. Timers,
-  reminders, alerts and the PDF for your vet are made there too. None of this
-  needs an account. The app opens your camera or photos only when you add a
+  notifications, alerts and the PDF for your vet are made there too. None of
+  this needs an account. The app opens your camera or photos only when you add a
   photo, and it removes the photo's location.
 </p>
 <p>

@@ -8,7 +8,7 @@
 <p>
   Pawtally knows only what you and your household log. It doesn't diagnose
   anything. An alert can be wrong, a cat can be ill without one, and your phone
-  can delay or block a reminder. Ask a vet about any concern. If your cat
+  can delay or block a notification. Ask a vet about any concern. If your cat
   strains and can't pee, call a vet right away.
 </p>
 
