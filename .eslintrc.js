@@ -29,7 +29,7 @@ module.exports = {
     },
     {files: ['dev/**', '__tests__/browser/**'], env: {browser: true}},
 
-    // Imports run one way: screens -> components and hooks -> store -> utils.
+    // Each layer is barred from the layers above it: see docs/architecture.md.
     restrictImports(['index.js', 'App.js', 'src/**'], ['server']),
     restrictImports(['server/**', 'records/**'], ['src'], ['react-native']),
     restrictImports(['src/screens/**'], ['server', 'services']),

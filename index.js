@@ -51,8 +51,7 @@ const services = {
   vibration: createVibration(),
 };
 
-// Screens and background handlers share one store, or their writes would
-// overwrite each other.
+// There must be only one store: a second would write its own stale copy of a month.
 const store = createStore(services);
 
 // The system can start the app for either of these with no screen mounted.

@@ -6,8 +6,7 @@ import {storageListeners} from './storage/storageListeners';
 import {syncListeners} from './sync/syncListeners';
 import {timerListeners} from './timers/timerListeners';
 
-// Side effects follow from state, whatever changed it: a tap, an undo, a sync
-// or a restore.
+// These react to the state, so no thunk has to start a side effect itself.
 export const listeners = [
   ...storageListeners,
   ...entitlementListeners,

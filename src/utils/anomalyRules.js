@@ -69,7 +69,7 @@ export const listFindings = (
 };
 
 /**
- * Returns `[{type, onsetAt}]` for the rules that hold at `input.now`.
+ * The type and onset time of each anomaly at `input.now`.
  * `input.visits` and the optional `input.weights` are one cat's, in time order
  * and without tombstones. The optional `input.utcOffsetMinutes` is the phone's
  * at `now`, by default that of the latest visit.

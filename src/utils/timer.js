@@ -4,7 +4,7 @@ import {HOUR_MS} from './time';
 export const OVERDUE_MS = 24 * HOUR_MS;
 export const MAX_TILE_COUNT = 4;
 
-// `at` can exceed `now` when another member's clock runs ahead.
+// An entry may be up to 5 minutes in the future.
 export const getElapsedHours = (at, now) =>
   Math.max(0, Math.floor(moment.duration(now - at).asHours()));
 

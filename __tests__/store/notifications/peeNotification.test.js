@@ -169,3 +169,15 @@ test('with 51 cats the latest notification is left out', async () => {
     cats.slice(0, 50).map(({id}) => id),
   );
 });
+
+test('a new pee dismisses the notification that is on screen', async () => {
+  const phone = await startWithEntries([buildPee('2027-03-29T08:00:00Z')]);
+  const dismissDisplayed = jest.spyOn(
+    phone.services.notifications,
+    'dismissDisplayed',
+  );
+
+  await phone.dispatch(addEntry({catId: cat.id, kind: 'pee'}));
+
+  expect(dismissDisplayed).toHaveBeenCalledWith(cat.id);
+});

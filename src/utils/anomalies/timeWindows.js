@@ -33,7 +33,7 @@ export const sliceByDays = (entries, firstDay, lastDay = Infinity) =>
 
 /** Whether each 24 h period of the last 72 h has one of `recentVisits`. */
 export const coversEachPeriod = (recentVisits, now) => {
-  // `at` can exceed `now` when another member's clock runs ahead.
+  // An entry slightly in the future belongs to the latest period.
   const periodIndexes = recentVisits.map(({at}) =>
     Math.max(0, Math.floor((now - at) / DAY_MS)),
   );
