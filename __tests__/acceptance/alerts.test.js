@@ -45,5 +45,7 @@ test('undoing a mistaken blood entry removes its banner and its red day', async 
   expect(screen.queryByText('Blood logged for Tabby')).toBeNull();
 
   await openTab('Calendar');
-  expect(screen.getByRole('button', {name: /March 30, usual/})).toBeVisible();
+  expect(
+    screen.getByRole('button', {name: 'March 30, 2 pees so far'}),
+  ).toBeVisible();
 });

@@ -33,7 +33,7 @@ test('a red day states each reason with its figures', async () => {
   expect(getHeading('Why this day is red')).toBeVisible();
   expect(
     screen.getByText(
-      'Blood was logged at 6:42 PM. 2 pees, against Tabby’s usual 1.',
+      'Blood was logged at 6:42 PM. 2 pees logged, against Tabby’s usual 1.',
     ),
   ).toBeVisible();
 });

@@ -55,7 +55,7 @@ test('nothing can be shared until the older months are loaded', async () => {
 
   await openExport(services);
   expect(
-    screen.getByRole('progressbar', {name: 'Loading older logs'}),
+    screen.getByRole('progressbar', {name: 'Loading older entries…'}),
   ).toBeVisible();
   expect(screen.getByRole('button', {name: 'Share PDF'})).toBeDisabled();
 

@@ -34,10 +34,10 @@ test('the file’s contents show before anything changes', async () => {
   expect(screen.getByText('Saved Mar 30, 2027 at 12:00 PM')).toBeVisible();
   expect(
     screen.getByText(
-      '2 cats · 5 entries · 1 weight\nNov 2, 2026 to Mar 30, 2027',
+      '2 cats · 5 visits · 1 weight\nNov 2, 2026 to Mar 30, 2027',
     ),
   ).toBeVisible();
-  expect(screen.getByText('Archived · 1 entry')).toBeVisible();
+  expect(screen.getByText('Archived · 1 visit')).toBeVisible();
   expect(screen.getByText('Cat unknown')).toBeVisible();
   expect(services.storage.values).toEqual(storedValues);
 });

@@ -43,7 +43,7 @@ test.each([
   [
     'a missing list',
     replaceFields({visits: undefined}),
-    'invalid list of entries',
+    'invalid list of visits',
   ],
   [
     'UTF-16',
@@ -72,11 +72,11 @@ test('a backup truncated anywhere after its format name is reported as damaged',
 
 test.each([
   [
-    'Entry 3 (Zoë) in the backup has a missing or invalid color.',
+    'Visit 3 (Zoë) in the backup has a missing or invalid color.',
     backupText.replace('"red"', '"purple"'),
   ],
   [
-    'Entry 6 in the backup has a missing or invalid date and time.',
+    'Visit 6 in the backup has a missing or invalid date and time.',
     backupText.replace('"at":1806343200000,', ''),
   ],
   [
@@ -87,13 +87,13 @@ test.each([
     'Weight 1 (Zoë) in the backup has a missing or invalid weight.',
     backupText.replace('4250', '4.25'),
   ],
-  ['Entry 1 in the backup cannot be read.', replaceFields({visits: [null]})],
+  ['Visit 1 in the backup cannot be read.', replaceFields({visits: [null]})],
   [
     'Weight 2 (Zoë) in the backup has the same ID as an earlier one.',
     replaceFields({weights: [...envelope.weights, ...envelope.weights]}),
   ],
   [
-    'Entry 5 belongs to a cat that is not in the backup.',
+    'Visit 5 belongs to a cat that is not in the backup.',
     replaceFields({cats: [envelope.cats[0]]}),
   ],
 ])('an invalid record is named: %s', async (expectedReason, text) => {

@@ -14,13 +14,24 @@ const listSentences = (heatmapDay, isPaid = true) =>
     {catName: 'Tabby', formatter, isPaid, today},
   );
 
-test('a green today is described as unfinished', () => {
+test('a green today gives its count, and says that a low count has no effect yet', () => {
   expect(
-    listSentences({shade: 'green', peeCount: 1, usualPeeCount: 2.5}),
+    listSentences({shade: 'green', peeCount: 0, usualPeeCount: 2.5}),
   ).toEqual([
-    'No warning signs so far. The day is not over.',
-    '1 pee, against Tabby’s usual 2,5.',
+    '0 pees logged, against Tabby’s usual 2,5.',
+    'Too few pees do not change the color until the day is over.',
   ]);
+});
+
+test('a finished green day claims only what was logged', () => {
+  expect(
+    listSentences({
+      day: today - 1,
+      shade: 'green',
+      peeCount: 1,
+      usualPeeCount: null,
+    }),
+  ).toEqual(['1 pee logged.', 'Green reflects only what was logged.']);
 });
 
 test('a repeated symptom gives its count and first time', () => {

@@ -26,7 +26,7 @@ export const BackupSummary = ({backup}) => {
     joinParts(
       [
         prefix,
-        t('restore.entryCount', {count: visitCount}),
+        t('restore.visitCount', {count: visitCount}),
         weightCount > 0 && t('restore.weightCount', {count: weightCount}),
       ],
       ' · ',

@@ -11,13 +11,17 @@ import {SHADE_TEXT_TONES, shadeStyles} from './shades';
 // The largest scale at which two digits fit inside the outlined cell at 320 dp.
 const MAX_FONT_SCALE = 1.8;
 
-export const DayCell = ({heatmapDay, isToday, onPress}) => {
+export const DayCell = ({heatmapDay, today, onPress}) => {
   const {t} = useTranslation();
   const {formatLongDay} = useFormatter();
   const {day, shade, peeCount} = heatmapDay;
+  const isToday = day === today;
+  // An unfinished day stays green with 0 pees, so it must not be called usual.
+  const labelKey =
+    shade === 'green' && day >= today ? 'unfinishedGreen' : shade;
   return (
     <Touchable
-      aria-label={t(`calendar.spokenDays.${shade}`, {
+      aria-label={t(`calendar.spokenDays.${labelKey}`, {
         date: formatLongDay(day),
         pees: t('home.peeCount', {count: peeCount ?? 0}),
       })}

@@ -33,7 +33,7 @@ export const HeatmapGrid = ({days, onOpenDay}) => {
               {heatmapDay && (
                 <DayCell
                   heatmapDay={heatmapDay}
-                  isToday={heatmapDay.day === today}
+                  today={today}
                   onPress={() => onOpenDay(heatmapDay.day)}
                 />
               )}

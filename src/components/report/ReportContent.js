@@ -9,7 +9,7 @@ import {IncompleteWarning} from './ReportWarnings';
 export const ReportContent = ({report}) => {
   const {t} = useTranslation();
   if (report === null) {
-    return <Progress label={t('exportPdf.loading')} />;
+    return <Progress label={t('calendar.loading')} />;
   }
   return (
     <>

@@ -16,6 +16,7 @@ export const calendar = {
   shades: {green: 'Usual', amber: 'Watch', red: 'Concern', blank: 'No logs'},
   spokenDays: {
     green: '{{date}}, usual, {{pees}}',
+    unfinishedGreen: '{{date}}, {{pees}} so far',
     amber: '{{date}}, watch, {{pees}}',
     red: '{{date}}, concern, {{pees}}',
     blank: '{{date}}, no logs',
@@ -61,12 +62,14 @@ export const dayDetail = {
     symptom_one: '{{symptom}} was logged at {{time}}.',
     symptom_other: '{{symptom}} was logged {{count}} times, first at {{time}}.',
     noPee: 'This day has entries, but no pee.',
-    peeCount: '{{pees}}.',
-    peeCountAgainstUsual: '{{pees}}, against {{name}}’s usual {{usual}}.',
+    peeCount: '{{pees}} logged.',
+    peeCountAgainstUsual:
+      '{{pees}} logged, against {{name}}’s usual {{usual}}.',
     anomaly: 'Alert: {{title}}.',
     anomalyWithFinding: 'Alert: {{title}}. {{finding}}',
-    nothingUnusual: 'No warning signs were logged.',
-    nothingUnusualYet: 'No warning signs so far. The day is not over.',
+    finishedGreen: 'Green reflects only what was logged.',
+    unfinishedGreen:
+      'Too few pees do not change the color until the day is over.',
     noVisits: 'No visits were logged for {{name}}.',
   },
   unknownCatNote: 'These count for no cat until you assign them.',

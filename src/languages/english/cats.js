@@ -1,10 +1,10 @@
 export const onboarding = {
   appName: 'Pawtally',
-  tagline: 'Log the litter box in one tap, and know the day something changed.',
+  tagline: 'Log the litter box in one tap, and see what changes.',
   continue: 'Continue',
   firstCat: 'Your first cat',
   permissionReason:
-    'Allow notifications next, so that you hear when a cat has gone 24 hours without a pee.',
+    'Allow notifications next, so that you hear when a cat has no pee logged for 24 hours.',
   alternatives: 'Already have logs?',
 };
 
@@ -49,13 +49,13 @@ export const cats = {
   choose: 'Choose a cat',
   selector: 'Choose a cat, now {{name}}',
   selectorWithBadge:
-    'Choose a cat, now {{name}}. A cat that is not shown has had no visit for 24 hours.',
+    'Choose a cat, now {{name}}. A cat that is not shown has no visit logged for 24 hours.',
   sinceLastVisit: '{{hours}}h since the last visit',
   notSure: 'Not sure which cat',
   notSureDetail: 'Log it now and assign it later',
   tiles: 'Timers on Home (up to four)',
   tilesAutomatic:
-    'These four have gone longest without a visit. Turn one off to choose another.',
+    'These four have gone longest without a logged visit. Turn one off to choose another.',
   resetTiles: 'Show the longest waits again',
 
   writableTitle: 'Which cat do you log for?',

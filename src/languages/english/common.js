@@ -34,7 +34,7 @@ export const storage = {
     'Nothing has been changed or deleted. If trying again does not help, restart your phone.',
   tooNewTitle: 'Update Pawtally',
   tooNewMessage:
-    'Your logs were saved by a newer version of the app. They are safe, and will open once you update.',
+    'Your logs were saved by a newer version of the app. Nothing has been changed or deleted. Update to open them.',
   writeFailedToast: 'Not saved yet. Your phone may be full.',
   writeFailedTitle: 'Your latest changes are not saved',
   writeFailedMessage:

@@ -33,7 +33,7 @@ export const entry = {
     pee: 'Pee logged for {{name}}',
     poop: 'Poop logged for {{name}}',
     both: 'Pee and poop logged for {{name}}',
-    attempt: 'Attempt logged for {{name}}',
+    attempt: 'Logged: {{name}} tried, nothing came out',
     symptom: 'Vomit logged for {{name}}',
     weight: 'Weight logged for {{name}}',
   },
@@ -104,7 +104,7 @@ export const notification = {
   logPee: 'Log a pee',
   unsavedTitle: 'That pee could not be saved',
   unsavedBody: 'Your phone may be full. Open Pawtally to check the log.',
-  channelName: 'Pee reminders',
+  channelName: 'Pee notifications',
 };
 
 export const symptoms = {

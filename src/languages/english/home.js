@@ -34,7 +34,7 @@ export const unassigned = {
   assign: 'Assign',
   needsVet: 'Blood or straining: call your vet.',
   explanation:
-    'Assign an entry only if you are sure. After {{dayCount}} days it leaves this list, and stays in the calendar as “cat unknown”.',
+    'Assign an entry only if you are sure. After {{dayCount}} days it leaves this list, and stays in the calendar as “Cat unknown”.',
   assignTo: 'Assign to',
   assigned: 'Assigned to {{name}}',
   emptyTitle: 'All assigned',

@@ -9,7 +9,6 @@ export const exportPdf = {
   moreEntries:
     'These are the latest {{shownCount}}. The PDF lists all {{count}}.',
   share: 'Share PDF',
-  loading: 'Loading older logs',
   building: 'Making the PDF',
   rangeErrors: {
     reversed: 'The “From” date is after the “To” date. Change one of them.',
@@ -66,7 +65,7 @@ export const report = {
 
   symptoms: {
     title: 'Symptoms and unusual colors',
-    sources: {pee: 'pee', poop: 'poop', attempt: 'attempt', vomit: 'vomit'},
+    sources: {pee: 'pee', poop: 'poop', attempt: 'try', vomit: 'vomit'},
     occurrences_one: 'Once, {{dates}}',
     occurrences_other: '{{count}} times, {{dates}}',
   },
@@ -108,7 +107,7 @@ export const report = {
     gapCount_one: '1 gap',
     gapCount_other: '{{count}} gaps',
     gapsTitle: 'Gaps in the log',
-    noGaps: 'Every day has at least one entry.',
+    noGaps: 'Every day has at least one visit logged.',
     moreGaps_one: 'And 1 more gap, no longer than these.',
     moreGaps_other: 'And {{count}} more gaps, none longer than these.',
     explanation: 'Days without logs count as unknown, not as zero.',

@@ -1,9 +1,9 @@
 export const settings = {
   notificationsOn: 'Notifications are on',
-  notificationsOnDetail: 'One arrives 24 hours after a cat’s last pee.',
+  notificationsOnDetail: 'One arrives 24 hours after a cat’s last logged pee.',
   notificationsOff: 'Notifications are off',
   notificationsOffDetail:
-    'You will not be told when a cat goes 24 hours without a pee. The red timer is your only warning.',
+    'You will not be told when a cat has no pee logged for 24 hours. The red timer is your only warning.',
   openSystemSettings: 'Open phone settings',
 
   account: 'Account',

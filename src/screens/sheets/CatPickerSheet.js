@@ -32,9 +32,12 @@ export const CatPickerSheet = ({route, navigation}) => {
     dispatch(action);
     navigation.goBack();
   };
-  const describeTimer = ({status, elapsedHours, isReadOnly}) => {
+  const describeTimer = ({status, elapsedHours, isLoading, isReadOnly}) => {
     if (isReadOnly) {
       return t('cats.readOnly');
+    }
+    if (isLoading) {
+      return t('home.loading');
     }
     return status === 'empty'
       ? t('home.noLogs')

@@ -37,10 +37,10 @@ const REASON_DESCRIBERS = {
 export const describeDay = (heatmapDay, context) => {
   const {day, shade, reasons} = heatmapDay;
   if (shade === 'green') {
-    const key = day < context.today ? 'nothingUnusual' : 'nothingUnusualYet';
+    const key = day < context.today ? 'finishedGreen' : 'unfinishedGreen';
     return [
-      t(`dayDetail.reasons.${key}`),
       describePeeCount(heatmapDay, context),
+      t(`dayDetail.reasons.${key}`),
     ];
   }
   const sentences = reasons.map(reason =>
