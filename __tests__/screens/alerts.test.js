@@ -104,7 +104,7 @@ test('new blood after a dismissal shows the banner with the episode’s onset', 
 });
 
 test('screen readers get the straining card and then the banner in one announcement', async () => {
-  AccessibilityInfo.announceForAccessibility.mockClear();
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
 
   await renderPaidApp([
     tabbyBlood,
@@ -126,17 +126,24 @@ describe('the straining card on the free tier', () => {
     kind: 'attempt',
   });
 
-  test('says to call a vet now and cannot be dismissed', async () => {
+  test('says to call a vet now', async () => {
     await renderApp({cats: [tabby], entries: [attempt]});
 
     expect(
       screen.getByText(/Mar 30 at 8:00 AM.*Call a vet now\.$/),
     ).toBeVisible();
+  });
+
+  test('cannot be dismissed', async () => {
+    await renderApp({cats: [tabby], entries: [attempt]});
+
+    expect(queryHeading('Tabby may be straining to pee')).toBeVisible();
     expect(screen.queryByRole('button', {name: 'Dismiss'})).toBeNull();
   });
 
-  test('goes after a normal pee', async () => {
+  test('disappears after a normal pee', async () => {
     await renderApp({cats: [tabby], entries: [attempt]});
+    expect(queryHeading('Tabby may be straining to pee')).toBeVisible();
 
     await press('Pee');
     await press('Save');

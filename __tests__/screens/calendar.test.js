@@ -1,26 +1,21 @@
 import {screen} from '@testing-library/react-native';
 import {buildCat, buildVisit, buildWeight} from '../support/buildRecords';
-import {actAndFlush, openTab, press, renderApp} from '../support/renderApp';
+import {actAndFlush, press} from '../support/renderApp';
+import {renderCalendar, tabby} from './support/renderCalendar';
 
-const tabby = buildCat({name: 'Tabby'});
 const catId = tabby.id;
-
-const renderCalendar = async options => {
-  const app = await renderApp({
-    now: '2027-03-30T12:00:00Z',
-    cats: [tabby],
-    ...options,
-  });
-  await openTab('Calendar');
-  return app;
-};
 
 const getHeading = name => screen.getByRole('heading', {name});
 
 describe('paging', () => {
+  test('stops at the page that holds today', async () => {
+    await renderCalendar({tier: 'paid'});
+
+    expect(screen.getByRole('button', {name: 'Later days'})).toBeDisabled();
+  });
+
   test('moves 30 days at a time', async () => {
     await renderCalendar({tier: 'paid'});
-    expect(screen.getByRole('button', {name: 'Later days'})).toBeDisabled();
 
     await press('Earlier days');
     await press('Earlier days');
@@ -28,8 +23,15 @@ describe('paging', () => {
 
     await press('Later days');
     expect(getHeading('Jan 30 – Feb 28')).toBeVisible();
+  });
+
+  test('“Back to today” returns to the last 30 days', async () => {
+    await renderCalendar({tier: 'paid'});
+    await press('Earlier days');
+    await press('Earlier days');
 
     await press('Back to today');
+
     expect(getHeading('Mar 1 – Mar 30')).toBeVisible();
   });
 
@@ -69,20 +71,27 @@ test('a day counts only the selected cat, never the unknown cat', async () => {
   expect(screen.getByLabelText('March 20, usual, 1 pee')).toBeVisible();
 });
 
-test('hidden days set the usual level on the free tier but stay out of the chart', async () => {
+describe('days that the free tier hides', () => {
   const hiddenPees = ['26', '26', '27', '27', '28', '28'].map(date =>
     buildVisit({catId, at: `2027-02-${date}T08:00:00Z`}),
   );
-  await renderCalendar({
-    entries: [...hiddenPees, buildVisit({catId, at: '2027-03-01T08:00:00Z'})],
+  beforeEach(() =>
+    renderCalendar({
+      entries: [...hiddenPees, buildVisit({catId, at: '2027-03-01T08:00:00Z'})],
+    }),
+  );
+
+  test('set the usual level', () => {
+    expect(screen.getByLabelText('March 1, watch, 1 pee')).toBeVisible();
   });
 
-  expect(screen.getByLabelText('March 1, watch, 1 pee')).toBeVisible();
-  expect(
-    screen.getByLabelText(
-      'Pees a day, Mar 1 to Mar 30: 1 on the only logged day',
-    ),
-  ).toBeVisible();
+  test('stay out of the chart', () => {
+    expect(
+      screen.getByLabelText(
+        'Pees a day, Mar 1 to Mar 30: 1 on the only logged day',
+      ),
+    ).toBeVisible();
+  });
 });
 
 describe('time zones', () => {

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildCat, buildVisit} from '../support/buildRecords';
 import {createPhone} from '../support/phone';
-import {actAndFlush, launchApp, openTab, press} from '../support/renderApp';
+import {launchApp, openTab, press} from '../support/renderApp';
+import {delayRead} from './support/delayRead';
 
 const tabby = buildCat({name: 'Tabby'});
 const JANUARY_KEY = `entries/${tabby.id}/2027-01`;
@@ -19,20 +20,10 @@ const createServices = () =>
 /** Opens Calendar with January's read pending, and returns `finishRead()`. */
 const renderWithPendingRead = async () => {
   const services = await createServices();
-  const {getMany} = services.storage;
-  let resolveRead;
-  const pendingRead = new Promise(resolve => {
-    resolveRead = resolve;
-  });
-  services.storage.getMany = async keys => {
-    if (keys.includes(JANUARY_KEY)) {
-      await pendingRead;
-    }
-    return getMany(keys);
-  };
+  const finishRead = delayRead(services, JANUARY_KEY);
   await launchApp(services);
   await openTab('Calendar');
-  return () => actAndFlush(resolveRead);
+  return finishRead;
 };
 
 test('the latest page shows while older months load', async () => {

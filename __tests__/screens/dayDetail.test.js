@@ -1,19 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {buildCat, buildVisit, buildWeight} from '../support/buildRecords';
-import {actAndFlush, openTab, press, renderApp} from '../support/renderApp';
+import {actAndFlush, press} from '../support/renderApp';
+import {renderCalendar, tabby} from './support/renderCalendar';
 
-const tabby = buildCat({name: 'Tabby'});
 const catId = tabby.id;
-
-const renderCalendar = async options => {
-  const app = await renderApp({
-    now: '2027-03-30T12:00:00Z',
-    cats: [tabby],
-    ...options,
-  });
-  await openTab('Calendar');
-  return app;
-};
 
 const getHeading = name => screen.getByRole('heading', {name});
 

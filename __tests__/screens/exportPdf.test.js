@@ -2,13 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {buildCat, buildVisit} from '../support/buildRecords';
 import {createPhone} from '../support/phone';
 import {readSharedPdf, sharePdf} from '../support/readPdfTextFromApp';
-import {
-  actAndFlush,
-  fillField,
-  launchApp,
-  openTab,
-  press,
-} from '../support/renderApp';
+import {actAndFlush, fillField, press} from '../support/renderApp';
+import {openExport} from './support/openExport';
 
 const tabby = buildCat({name: 'Tabby'});
 const pee = buildVisit({catId: tabby.id, at: '2027-03-30T08:00:00Z'});
@@ -22,13 +17,6 @@ const createPaidPhone = options =>
     ...options,
   });
 
-const openExport = async services => {
-  await launchApp(services);
-  await openTab('Calendar');
-  await press('Export PDF');
-  return services;
-};
-
 const renderExport = async options =>
   openExport(await createPaidPhone(options));
 
@@ -40,7 +28,7 @@ const pickDate = async (buttonName, date) => {
 
 const getShareButton = () => screen.getByRole('button', {name: 'Share PDF'});
 
-test('a user who upgrades from "Export PDF" lands in it', async () => {
+test('upgrading from “Export PDF” opens the export', async () => {
   await renderExport({tier: 'free'});
 
   await press('Subscribe');
@@ -195,9 +183,11 @@ test('a full disk gives a message, and the next try shares the file', async () =
 test('a dismissed share sheet gives no message', async () => {
   const {shareSheet} = await renderExport();
   shareSheet.setDismissed(true);
+  jest.spyOn(shareSheet, 'shareFile');
 
   await sharePdf();
 
+  expect(shareSheet.shareFile).toHaveBeenCalledTimes(1);
   expect(screen.queryByRole('alert')).toBeNull();
   expect(getShareButton()).not.toBeBusy();
 });

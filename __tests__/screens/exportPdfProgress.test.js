@@ -1,13 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {buildCat, buildVisit} from '../support/buildRecords';
 import {createDeferred, createPhone} from '../support/phone';
-import {
-  actAndFlush,
-  advanceTimers,
-  launchApp,
-  openTab,
-  press,
-} from '../support/renderApp';
+import {advanceTimers, press} from '../support/renderApp';
+import {delayRead} from './support/delayRead';
+import {openExport} from './support/openExport';
 
 const tabby = buildCat({name: 'Tabby'});
 
@@ -20,12 +16,6 @@ const createPaidPhone = () =>
       buildVisit({catId: tabby.id, at, color: 'dark'}),
     ),
   });
-
-const openExport = async services => {
-  await launchApp(services);
-  await openTab('Calendar');
-  await press('Export PDF');
-};
 
 /** Starts an export that waits for its fonts until `finishExport` is called. */
 const startPausedExport = async () => {
@@ -44,14 +34,7 @@ const startPausedExport = async () => {
 
 test('nothing can be shared until the older months are loaded', async () => {
   const services = await createPaidPhone();
-  const {getMany} = services.storage;
-  const oldMonthRead = createDeferred();
-  services.storage.getMany = async keys => {
-    if (keys.includes(`entries/${tabby.id}/2026-06`)) {
-      await oldMonthRead.promise;
-    }
-    return getMany(keys);
-  };
+  const finishRead = delayRead(services, `entries/${tabby.id}/2026-06`);
 
   await openExport(services);
   expect(
@@ -59,17 +42,22 @@ test('nothing can be shared until the older months are loaded', async () => {
   ).toBeVisible();
   expect(screen.getByRole('button', {name: 'Share PDF'})).toBeDisabled();
 
-  await actAndFlush(oldMonthRead.resolve);
+  await finishRead();
   expect(
     screen.getByText(/Before this range: Once, Jun 10, 2026/),
   ).toBeVisible();
 });
 
-test('an export shows progress, and a second tap starts no second one', async () => {
-  const {services, finishExport} = await startPausedExport();
+test('an export shows progress', async () => {
+  await startPausedExport();
+
   expect(
     screen.getByRole('progressbar', {name: 'Making the PDF'}),
   ).toBeVisible();
+});
+
+test('a second tap starts no second export', async () => {
+  const {services, finishExport} = await startPausedExport();
 
   await press('Share PDF');
   await finishExport();

@@ -1,12 +1,15 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {buildCat, buildVisit} from '../support/buildRecords';
+import {createPhone} from '../support/phone';
 import {
   actAndFlush,
   advanceTimers,
+  launchApp,
   openTab,
   press,
   renderApp,
 } from '../support/renderApp';
+import {delayRead} from './support/delayRead';
 
 const tabby = buildCat({name: 'Tabby'});
 
@@ -22,6 +25,21 @@ test('a cat with no visits shows "No logs yet"', async () => {
   await renderApp({cats: [tabby]});
 
   expect(screen.getByRole('radio', {name: 'Tabby, No logs yet'})).toBeVisible();
+});
+
+test('the cat picker shows “Loading…” until the last visit has loaded', async () => {
+  const services = await createPhone({
+    cats: [tabby],
+    entries: [buildVisit({catId: tabby.id, at: '2026-06-10T08:00:00Z'})],
+  });
+  delayRead(services, `entries/${tabby.id}/2026-06`);
+  await launchApp(services);
+
+  await press(/^Choose a cat/);
+
+  expect(screen.getByRole('radio', {name: 'Tabby'})).toHaveAccessibilityValue({
+    text: 'Loading…',
+  });
 });
 
 test('a tap is stored before the sheet is saved', async () => {
@@ -56,13 +74,15 @@ test('undo closes the sheet and restores the timer', async () => {
   await press('Pee');
   await press('Undo');
 
+  expect(screen.queryByRole('button', {name: 'Save'})).toBeNull();
   expect(screen.getByText('4h')).toBeVisible();
 });
 
-test('undo goes away after 5 seconds', async () => {
+test('undo disappears after 5 seconds', async () => {
   await renderWithPee();
   await press('Pee');
 
+  // `press` has already advanced the timers by 1000 ms.
   await advanceTimers(3000);
   expect(screen.getByRole('button', {name: 'Undo'})).toBeVisible();
 

@@ -32,6 +32,7 @@ test('a photo is attached to the visit', async () => {
 test('removing a photo deletes its file', async () => {
   const {services} = await openPhotoScreen('paid');
   await press('Take a photo');
+  expect(services.fileSystem.files.size).toBe(1);
 
   await press('Open photo');
   await press('Remove photo');

@@ -97,6 +97,7 @@ test('signing out keeps the logs', async () => {
   await completeSignIn(backend, 'ana@example.com');
 
   await press('Sign out');
+  expect(screen.queryByText('Signed in as ana@example.com')).toBeNull();
   await openTab('Home');
 
   expect(screen.getByText('4h')).toBeVisible();
@@ -118,7 +119,7 @@ test('a deletion that does not reach the server erases nothing', async () => {
   expect(screen.getByText('4h')).toBeVisible();
 });
 
-test("signed out, the same row erases the phone's data", async () => {
+test('erasing the data of a signed-out phone returns to Onboarding', async () => {
   const {restartApp} = await openSettings();
 
   await press('Erase this phone’s data');

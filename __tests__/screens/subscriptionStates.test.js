@@ -39,6 +39,7 @@ describe('after a lapse', () => {
   test('a read-only cat has no log buttons', async () => {
     await press(/^Tabby/, 'radio');
 
+    expect(screen.getByText('Upgrade to log for Tabby')).toBeVisible();
     expect(screen.queryByRole('button', {name: 'Pee'})).toBeNull();
   });
 
@@ -77,6 +78,7 @@ describe('a day before renewal', () => {
 
   test('the fish is gone once Home has lost focus', async () => {
     await renderWithEntitlement(entitlement);
+    expect(screen.getByLabelText('Your plan renews soon')).toBeVisible();
 
     await openTab('Cats');
     await openTab('Home');

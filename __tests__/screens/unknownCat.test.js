@@ -17,6 +17,7 @@ test('with one cat the selector does not offer "Not sure which cat"', async () =
 
   await press(/^Choose a cat/);
 
+  expect(screen.getByRole('heading', {name: 'Choose a cat'})).toBeVisible();
   expect(screen.queryByRole('radio', {name: 'Not sure which cat'})).toBeNull();
 });
 
@@ -36,7 +37,7 @@ test('blood from an unknown cat gets the advice to call a vet', async () => {
   expect(screen.getByRole('alert', {name: /call your vet/})).toBeVisible();
 });
 
-test('Home counts the waiting entries after a restart', async () => {
+test('Home counts the unassigned entries after a restart', async () => {
   const {restartApp} = await logForUnknownCat();
 
   await restartApp();
@@ -47,7 +48,7 @@ test('Home counts the waiting entries after a restart', async () => {
 });
 
 test.each([{conditions: ['blood']}, {color: 'red'}, {kind: 'attempt'}])(
-  'a waiting entry with %j shows in red',
+  'an unassigned entry with %j shows in red',
   async fields => {
     await renderApp({
       tier: 'paid',

@@ -15,13 +15,19 @@ test("the plans show the store's prices", async () => {
 
   expect(
     screen.getByRole('radio', {name: 'Yearly, $24.99 a year'}),
-  ).toBeChecked();
+  ).toBeVisible();
   expect(
     screen.getByRole('radio', {name: 'Monthly, $2.99 a month'}),
   ).toBeVisible();
 });
 
-test('a purchase leads on to the feature that was locked', async () => {
+test('the yearly plan is selected by default', async () => {
+  await openUpgrade();
+
+  expect(screen.getByRole('radio', {name: /^Yearly/})).toBeChecked();
+});
+
+test('a purchase opens the feature that was locked', async () => {
   await openUpgrade();
 
   await press('Subscribe');
@@ -114,5 +120,6 @@ test('a dismissed restore shows no error', async () => {
 
   await press('Restore purchase');
 
+  expect(billing.restore).toHaveBeenCalledTimes(1);
   expect(screen.queryByRole('alert')).toBeNull();
 });

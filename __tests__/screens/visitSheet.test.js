@@ -40,8 +40,9 @@ test('closing the sheet keeps the chips and the note', async () => {
 
 test('a second tap on a chip clears it', async () => {
   await logPee();
-
   await press('Low', 'radio');
+  expect(screen.getByRole('radio', {name: 'Low'})).toBeChecked();
+
   await press('Low', 'radio');
 
   expect(screen.getByRole('radio', {name: 'Low'})).not.toBeChecked();

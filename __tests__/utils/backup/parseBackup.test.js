@@ -7,7 +7,7 @@ const envelope = JSON.parse(backupText);
 
 const parseText = text => parseBackup(text, () => {});
 
-const getRefusal = text => parseText(text).catch(describeReadError);
+const getErrorMessage = text => parseText(text).catch(describeReadError);
 
 const replaceFields = fields => JSON.stringify({...envelope, ...fields});
 
@@ -56,7 +56,7 @@ test.each([
     'different text encoding',
   ],
 ])('%s is refused with its cause', async (description, text, expectedCause) => {
-  expect(await getRefusal(text)).toContain(expectedCause);
+  expect(await getErrorMessage(text)).toContain(expectedCause);
 });
 
 test('a backup truncated anywhere after its format name is reported as damaged', async () => {
@@ -97,7 +97,7 @@ test.each([
     replaceFields({cats: [envelope.cats[0]]}),
   ],
 ])('an invalid record is named: %s', async (expectedReason, text) => {
-  expect(await getRefusal(text)).toBe(
+  expect(await getErrorMessage(text)).toBe(
     `${expectedReason} Nothing on this phone was changed.`,
   );
 });
@@ -110,7 +110,7 @@ test.each(['cats', 'visits', 'weights'])(
     for (const field of Object.keys(record)) {
       const text = replaceFields({[listName]: [{...record, [field]: {}}]});
 
-      expect(await getRefusal(text)).toMatch(
+      expect(await getErrorMessage(text)).toMatch(
         /missing or invalid [^.]+\. Nothing/,
       );
     }

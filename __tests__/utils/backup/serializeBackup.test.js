@@ -4,16 +4,16 @@ import {serializeBackup} from '../../../src/utils/backup/serializeBackup';
 import {buildCat, buildVisit} from '../../support/buildRecords';
 
 const serializeVisits = async visits => {
-  const pieces = [];
+  const chunks = [];
   const fractions = new Set();
   const counts = await serializeBackup(
     {savedAt: 0, utcOffsetMinutes: 0, cats: [], visits, weights: []},
     {
-      appendText: text => pieces.push(text),
+      appendText: text => chunks.push(text),
       onProgress: fraction => fractions.add(fraction),
     },
   );
-  return {text: pieces.join(''), fractions: [...fractions], ...counts};
+  return {text: chunks.join(''), fractions: [...fractions], ...counts};
 };
 
 test('a file of several batches reads back whole', async () => {
@@ -56,13 +56,3 @@ test.each([
     ]);
   },
 );
-
-test('a file of exactly 100 MB has no warning', () => {
-  expect(listExportWarnings({byteCount: 100_000_000})).toEqual([]);
-});
-
-test('a file over 100 MB warns that it cannot be restored', () => {
-  expect(listExportWarnings({byteCount: 100_000_001})).toEqual([
-    'The file is over 100 MB, so Pawtally will not be able to restore it.',
-  ]);
-});

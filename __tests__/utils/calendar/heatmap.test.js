@@ -14,11 +14,7 @@ const buildBaseline = peeCount =>
     '2027-03-03': peeCount,
   });
 
-const shadeDate = (
-  date,
-  entries,
-  {today = '2027-12-31', anomalies = []} = {},
-) =>
+const buildDay = (date, entries, {today = '2027-12-31', anomalies = []} = {}) =>
   buildHeatmap({
     entries,
     anomalies,
@@ -41,7 +37,7 @@ describe('a single visit', () => {
   ])('with %j makes its day %s', (fields, expectedShade) => {
     const visit = buildVisit({at: '2027-03-10T08:00:00Z', ...fields});
 
-    expect(shadeDate('2027-03-10', [visit]).shade).toBe(expectedShade);
+    expect(buildDay('2027-03-10', [visit]).shade).toBe(expectedShade);
   });
 
   test('with a red and an amber symptom is red, with both reasons', () => {
@@ -50,7 +46,7 @@ describe('a single visit', () => {
       conditions: ['vomit', 'blood'],
     });
 
-    expect(shadeDate('2027-03-10', [visit])).toMatchObject({
+    expect(buildDay('2027-03-10', [visit])).toMatchObject({
       shade: 'red',
       reasons: [{symptom: 'blood'}, {symptom: 'vomit'}],
     });
@@ -63,7 +59,7 @@ test('a day with only a weight is blank', () => {
     buildWeight({at: '2027-03-04T08:00:00Z'}),
   ];
 
-  expect(shadeDate('2027-03-04', entries)).toMatchObject({
+  expect(buildDay('2027-03-04', entries)).toMatchObject({
     shade: 'blank',
     peeCount: null,
     reasons: [],
@@ -76,7 +72,7 @@ describe('a day with entries but no pee', () => {
   test('is red with a logged day 14 days earlier', () => {
     const entries = [...buildPees({'2027-03-02': 1}), poop];
 
-    expect(shadeDate('2027-03-16', entries)).toMatchObject({
+    expect(buildDay('2027-03-16', entries)).toMatchObject({
       shade: 'red',
       reasons: [{type: 'noPee'}],
     });
@@ -85,13 +81,13 @@ describe('a day with entries but no pee', () => {
   test('is green when the last logged day is 15 days earlier', () => {
     const entries = [...buildPees({'2027-03-01': 1}), poop];
 
-    expect(shadeDate('2027-03-16', entries).shade).toBe('green');
+    expect(buildDay('2027-03-16', entries).shade).toBe('green');
   });
 
   test('is green when only a weight precedes it', () => {
     const entries = [buildWeight({at: '2027-03-15T08:00:00Z'}), poop];
 
-    expect(shadeDate('2027-03-16', entries).shade).toBe('green');
+    expect(buildDay('2027-03-16', entries).shade).toBe('green');
   });
 
   test.each(['2027-03-16', '2027-03-15'])(
@@ -99,7 +95,7 @@ describe('a day with entries but no pee', () => {
     today => {
       const entries = [...buildPees({'2027-03-14': 1}), poop];
 
-      expect(shadeDate('2027-03-16', entries, {today}).shade).toBe('green');
+      expect(buildDay('2027-03-16', entries, {today}).shade).toBe('green');
     },
   );
 });
@@ -116,7 +112,7 @@ describe('the pee count', () => {
       ...buildPees({'2027-03-04': peeCount}),
     ];
 
-    expect(shadeDate('2027-03-04', entries).shade).toBe(expectedShade);
+    expect(buildDay('2027-03-04', entries).shade).toBe(expectedShade);
   });
 
   test.each([
@@ -130,9 +126,9 @@ describe('the pee count', () => {
         ...buildPees({'2027-03-04': peeCount}),
       ];
 
-      expect(
-        shadeDate('2027-03-04', entries, {today: '2027-03-04'}).shade,
-      ).toBe(expectedShade);
+      expect(buildDay('2027-03-04', entries, {today: '2027-03-04'}).shade).toBe(
+        expectedShade,
+      );
     },
   );
 
@@ -141,7 +137,7 @@ describe('the pee count', () => {
       buildVisit({kind, at: '2027-03-04T08:00:00Z'}),
     );
 
-    expect(shadeDate('2027-03-04', entries).peeCount).toBe(2);
+    expect(buildDay('2027-03-04', entries).peeCount).toBe(2);
   });
 });
 
@@ -152,7 +148,7 @@ describe('the usual pee count', () => {
     ['2027-03-15', 2],
     ['2027-03-16', null],
   ])('on %s is %s, with logs on March 1 to 3', (date, expectedCount) => {
-    expect(shadeDate(date, buildBaseline(2)).usualPeeCount).toBe(expectedCount);
+    expect(buildDay(date, buildBaseline(2)).usualPeeCount).toBe(expectedCount);
   });
 
   test('is the median of the logged days only', () => {
@@ -163,7 +159,7 @@ describe('the usual pee count', () => {
       '2027-03-10': 1,
     });
 
-    expect(shadeDate('2027-03-14', entries).usualPeeCount).toBe(2.5);
+    expect(buildDay('2027-03-14', entries).usualPeeCount).toBe(2.5);
   });
 });
 
@@ -177,13 +173,13 @@ describe('an anomaly detected on March 2', () => {
     ['2027-03-02', 'red'],
     ['2027-03-03', 'green'],
   ])('leaves %s %s, even once dismissed', (date, expectedShade) => {
-    expect(shadeDate(date, buildBaseline(2), {anomalies}).shade).toBe(
+    expect(buildDay(date, buildBaseline(2), {anomalies}).shade).toBe(
       expectedShade,
     );
   });
 
   test('is listed for that day without shading it when nothing was logged', () => {
-    expect(shadeDate('2027-03-02', [], {anomalies})).toMatchObject({
+    expect(buildDay('2027-03-02', [], {anomalies})).toMatchObject({
       shade: 'blank',
       reasons: [{type: 'anomaly'}],
     });
@@ -199,8 +195,8 @@ describe('time zones', () => {
       buildVisit({at: '2027-03-15T00:00:00-04:00', utcOffsetMinutes: -240}),
     ];
 
-    expect(shadeDate('2027-03-14', entries).peeCount).toBe(2);
-    expect(shadeDate('2027-03-15', entries).peeCount).toBe(1);
+    expect(buildDay('2027-03-14', entries).peeCount).toBe(2);
+    expect(buildDay('2027-03-15', entries).peeCount).toBe(1);
   });
 
   test('the 25-hour day of a daylight saving change keeps its first and last minute', () => {
@@ -209,7 +205,7 @@ describe('time zones', () => {
       buildVisit({at: '2027-11-07T23:59:00-05:00', utcOffsetMinutes: -300}),
     ];
 
-    expect(shadeDate('2027-11-07', entries).peeCount).toBe(2);
+    expect(buildDay('2027-11-07', entries).peeCount).toBe(2);
   });
 
   test('after a westward flight, a later visit shades an earlier date', () => {
@@ -222,7 +218,7 @@ describe('time zones', () => {
       }),
     ];
 
-    expect(shadeDate('2027-03-10', entries).shade).toBe('red');
-    expect(shadeDate('2027-03-11', entries).shade).toBe('green');
+    expect(buildDay('2027-03-10', entries).shade).toBe('red');
+    expect(buildDay('2027-03-11', entries).shade).toBe('green');
   });
 });

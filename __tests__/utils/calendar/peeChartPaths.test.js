@@ -6,7 +6,7 @@ const buildPaths = days =>
 const listLeftEdges = path =>
   [...path.matchAll(/M(\S+)/g)].map(match => Number(match[1]));
 
-test('a day with 0 pees is a bar, and an unlogged day is a dot', () => {
+test('each day is centered in its slot, in the path of its color', () => {
   const paths = buildPaths([
     {peeCount: 2, isAlarming: false},
     {peeCount: null, isAlarming: false},
@@ -16,6 +16,12 @@ test('a day with 0 pees is a bar, and an unlogged day is a dot', () => {
   expect(listLeftEdges(paths.normal)).toEqual([38]);
   expect(listLeftEdges(paths.unlogged)).toEqual([148.5]);
   expect(listLeftEdges(paths.alarming)).toEqual([238]);
+});
+
+test('a day with 0 pees has a bar above the baseline', () => {
+  const paths = buildPaths([{peeCount: 0, isAlarming: false}]);
+
+  expect(paths.normal).toMatch(/^M138 78\.5v/);
 });
 
 test('600 days fit within the width', () => {

@@ -56,12 +56,12 @@ describe('a report of 200 entries', () => {
   );
 
   test('has the column names once on each page of entries', () => {
-    const countHeads = ({lines}) =>
+    const countHeaderRows = ({lines}) =>
       lines.filter(
         line => line === 'Date Time Kind Volume Color Conditions Note',
       ).length;
 
-    expect(pages.map(countHeads)).toEqual([0, 1, 1, 1, 1, 1]);
+    expect(pages.map(countHeaderRows)).toEqual([0, 1, 1, 1, 1, 1]);
   });
 });
 

@@ -13,7 +13,7 @@ const formatHeader = ({savedAt, utcOffsetMinutes}) =>
   `"savedAt":${savedAt},"utcOffsetMinutes":${utcOffsetMinutes}`;
 
 /**
- * Passes the file's text to `appendText` in pieces, one record a line. A record
+ * Passes the file's text to `appendText` in chunks, one record a line. A record
  * for which restore would refuse the whole file is skipped.
  * Resolves to `{byteCount, skippedCount}`.
  */
