@@ -73,8 +73,11 @@ test('check 11: deleting the account returns to Onboarding and erases the photos
   await openTab('Settings');
   await press('Sign in');
   await completeSignIn(server, 'photos@example.com');
-  await waitUntil(async () =>
-    expect(await server.listPhotoFiles()).toHaveLength(1),
+  // The upload can finish, and render, while `listPhotoFiles` is pending.
+  await waitUntil(() =>
+    actAndFlush(async () =>
+      expect(await server.listPhotoFiles()).toHaveLength(1),
+    ),
   );
 
   await press('Delete account');
