@@ -52,7 +52,7 @@ test('an export shows progress', async () => {
   await startPausedExport();
 
   expect(
-    screen.getByRole('progressbar', {name: 'Making the PDF'}),
+    screen.getByRole('progressbar', {name: 'Preparing the PDF…'}),
   ).toBeVisible();
 });
 

@@ -5,7 +5,7 @@ import {advanceTimers, press} from './renderApp';
 /** Presses "Share PDF" and resolves once the export has ended. */
 export const sharePdf = async () => {
   await press('Share PDF');
-  while (screen.queryByRole('progressbar', {name: 'Making the PDF'})) {
+  while (screen.queryByRole('progressbar', {name: 'Preparing the PDF…'})) {
     await advanceTimers(10);
   }
 };

@@ -1,8 +1,8 @@
-import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useServices} from '../contexts/ServicesContext';
 import {selectUtcOffsetMinutes} from '../store/runtime/runtimeSlice';
+import {formatUtcOffset} from '../utils/time';
 import {useFormatter} from './useFormatter';
 
 /** The clock time of `entry`, with its offset if it was logged in another zone. */
@@ -17,9 +17,6 @@ export const useEntryTime = entry => {
   if (isFromThisZone) {
     return time;
   }
-  const offset = moment
-    .utc(entry.at)
-    .utcOffset(entry.utcOffsetMinutes)
-    .format('Z');
+  const offset = formatUtcOffset(entry.utcOffsetMinutes);
   return t('entry.zonedTime', {time, offset});
 };

@@ -12,7 +12,7 @@ import {useConfirmation} from '../contexts/ConfirmContext';
 import {useCloseScreen} from '../hooks/useCloseScreen';
 import {useCloseWhenDeleted} from '../hooks/useCloseWhenDeleted';
 import {usePhotoUri} from '../hooks/usePhotoUri';
-import {selectHouseholdId} from '../store/account/accountSlice';
+import {selectIsInHousehold} from '../store/account/accountSlice';
 import {selectEntry} from '../store/entries/entrySelectors';
 import {editEntry} from '../store/entries/entryThunks';
 import {photosRequested} from '../store/photos/photosSlice';
@@ -28,7 +28,7 @@ export const PhotoScreen = ({route}) => {
   const visit = useSelector(state => selectEntry(state, catId, entryId));
   const photoId = visit?.photoId;
   const uri = usePhotoUri(photoId);
-  const isInHousehold = useSelector(selectHouseholdId) !== null;
+  const isInHousehold = useSelector(selectIsInHousehold);
   // In a household, a photo that this phone lacks may be another member's.
   const canRemove = Boolean(uri) || !isInHousehold;
   useCloseWhenDeleted(visit === null);

@@ -41,3 +41,9 @@ export const getNoonTime = (day, getUtcOffsetMinutes) => {
   const utcOffsetMinutes = getUtcOffsetMinutes(approximateAt);
   return {at: utcNoon - utcOffsetMinutes * MINUTE_MS, utcOffsetMinutes};
 };
+
+export const formatUtcOffset = utcOffsetMinutes => {
+  const sign = utcOffsetMinutes < 0 ? '-' : '+';
+  const duration = new Date(Math.abs(utcOffsetMinutes) * MINUTE_MS);
+  return `UTC${sign}${duration.toISOString().slice(11, 16)}`;
+};

@@ -1,5 +1,5 @@
 import {createFormatter} from '../../../src/utils/formatter';
-import {buildReport} from '../../../src/utils/report/reportData';
+import {buildReport} from '../../../src/utils/report/buildReport';
 import {buildCat, parseDay} from '../../support/buildRecords';
 
 const today = parseDay('2027-03-30');

@@ -1,12 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {StyleSheet} from 'react-native';
 import {theme} from '../../styles/theme';
 
 export const SHADE_ICONS = {
-  green: CircleCheck,
+  green: Info,
   amber: CircleAlert,
   red: TriangleAlert,
   blank: CircleDashed,

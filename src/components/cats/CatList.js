@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectHouseholdId} from '../../store/account/accountSlice';
+import {selectIsInHousehold} from '../../store/account/accountSlice';
 import {selectIsCatReadOnly} from '../../store/entitlement/tierSelectors';
 import {ListCard} from '../common/Card';
 import {ListRow} from '../common/ListRow';
@@ -10,7 +10,7 @@ import {CatAvatar} from './CatAvatar';
 const CatRow = ({cat}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isInHousehold = useSelector(selectHouseholdId) !== null;
+  const isInHousehold = useSelector(selectIsInHousehold);
   const isReadOnly = useSelector(
     state => !cat.archived && selectIsCatReadOnly(state, cat.id),
   );

@@ -4,25 +4,22 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useSyncSummary} from '../../hooks/useSyncSummary';
 import {
-  selectHouseholdId,
+  selectIsInHousehold,
   selectIsSessionExpired,
 } from '../../store/account/accountSlice';
-import {selectSyncFailureCount} from '../../store/sync/syncStatusSlice';
+import {selectIsSyncStopped} from '../../store/sync/selectSyncState';
 import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';
 import {SyncProgress} from './SyncProgress';
-
-// One or two failures are usually a transient loss of connection.
-const PERSISTENT_FAILURE_COUNT = 3;
 
 /** Warns on Home that the timers may lack other members' entries. */
 export const SyncBanner = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {syncState, title, detail} = useSyncSummary();
-  const isInHousehold = useSelector(selectHouseholdId) !== null;
+  const isInHousehold = useSelector(selectIsInHousehold);
   const isSessionExpired = useSelector(selectIsSessionExpired);
-  const failureCount = useSelector(selectSyncFailureCount);
+  const isStopped = useSelector(selectIsSyncStopped);
 
   if (isSessionExpired || (isInHousehold && syncState === 'signedOut')) {
     return (
@@ -38,8 +35,6 @@ export const SyncBanner = () => {
       </Banner>
     );
   }
-  const isStopped =
-    syncState === 'lapsed' || failureCount >= PERSISTENT_FAILURE_COUNT;
   if (isInHousehold && isStopped) {
     return (
       <Banner

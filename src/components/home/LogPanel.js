@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useLogVisit} from '../../hooks/useLogVisit';
-import {selectHouseholdId} from '../../store/account/accountSlice';
+import {selectIsInHousehold} from '../../store/account/accountSlice';
 import {selectIsCatReadOnly} from '../../store/entitlement/tierSelectors';
 import {theme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
@@ -16,7 +16,7 @@ export const LogPanel = ({cat}) => {
   const logVisit = useLogVisit(navigation.navigate);
   const catId = cat?.id ?? null;
   const isReadOnly = useSelector(state => selectIsCatReadOnly(state, catId));
-  const isInHousehold = useSelector(selectHouseholdId) !== null;
+  const isInHousehold = useSelector(selectIsInHousehold);
   const isPrivate = isInHousehold && cat !== null && !cat.householdId;
 
   if (isReadOnly) {

@@ -5,7 +5,7 @@ import {useConfirmation} from '../../contexts/ConfirmContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useExternalLinks} from '../../hooks/useExternalLinks';
 import {
-  selectHouseholdId,
+  selectIsInHousehold,
   selectIsOwner,
   selectIsSignedIn,
   selectUserId,
@@ -20,7 +20,7 @@ import {ListRow} from '../common/ListRow';
 const useDeletionMessage = isSignedIn => {
   const {t} = useTranslation();
   const hasAccount = useSelector(selectUserId) !== null;
-  const isInHousehold = useSelector(selectHouseholdId) !== null;
+  const isInHousehold = useSelector(selectIsInHousehold);
   const isOwner = useSelector(selectIsOwner);
   const hasOwnSubscription = useSelector(selectHasOwnSubscription);
   const pendingChangeCount = useSelector(selectWaitingChangeCount);

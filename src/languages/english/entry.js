@@ -38,7 +38,7 @@ export const entry = {
     weight: 'Weight logged for {{name}}',
   },
   undone: 'Entry removed',
-  zonedTime: '{{time}} (UTC{{offset}})',
+  zonedTime: '{{time}} ({{offset}})',
   addFor: 'Add for {{name}}',
   changeCatOrKind: '{{title}}, change cat or kind',
   timeLabel: 'Time: {{time}}',

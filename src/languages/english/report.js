@@ -9,7 +9,7 @@ export const exportPdf = {
   moreEntries:
     'These are the latest {{shownCount}}. The PDF lists all {{count}}.',
   share: 'Share PDF',
-  building: 'Making the PDF',
+  building: 'Preparing the PDF…',
   rangeErrors: {
     reversed: 'The “From” date is after the “To” date. Change one of them.',
     future: 'The “To” date is in the future. Pick today or an earlier date.',

@@ -5,7 +5,7 @@ import {AddCatButton} from '../../components/cats/AddCatButton';
 import {CatChoiceRow} from '../../components/cats/CatChoiceRow';
 import {TileChooser} from '../../components/cats/TileChooser';
 import {Sheet} from '../../components/common/Sheet';
-import {selectHouseholdId} from '../../store/account/accountSlice';
+import {selectIsInHousehold} from '../../store/account/accountSlice';
 import {
   selectHasSeveralCats,
   selectIsUnknownCatSelected,
@@ -26,7 +26,7 @@ export const CatPickerSheet = ({route, navigation}) => {
   const hasSeveralCats = useSelector(selectHasSeveralCats);
   const isUnknownCatSelected =
     useSelector(selectIsUnknownCatSelected) && isForLogging;
-  const isInHousehold = useSelector(selectHouseholdId) !== null;
+  const isInHousehold = useSelector(selectIsInHousehold);
 
   const dispatchAndClose = action => {
     dispatch(action);

@@ -72,5 +72,6 @@ export const selectEmail = state => state.account.email;
 export const selectHousehold = state => state.account.household;
 export const selectCatChoice = state => state.account.catChoice;
 export const selectHouseholdId = state => state.account.household?.id ?? null;
+export const selectIsInHousehold = state => state.account.household !== null;
 export const selectIsOwner = ({account}) =>
   account.household !== null && account.household.ownerId === account.userId;

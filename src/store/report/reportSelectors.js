@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {getCatKey} from '../../utils/partitions';
-import {buildReport} from '../../utils/report/reportData';
+import {buildReport} from '../../utils/report/buildReport';
 import {selectCatAnomalies} from '../anomalies/anomaliesSlice';
 import {selectCat} from '../cats/catsSlice';
 import {selectEntries} from '../entries/entrySelectors';

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import {t} from '../../languages/i18n';
 import {isWeight} from '../entries';
-import {MINUTE_MS} from '../time';
+import {formatUtcOffset, MINUTE_MS} from '../time';
 
 const NEWLINE = '\r\n';
 
@@ -14,12 +14,6 @@ const NUMERIC_PATTERN = /^\s*[.,]?\d[\d\s.,:/%e+-]*$/i;
 
 const escapeNumericText = text =>
   NUMERIC_PATTERN.test(text) ? `'${text}` : text;
-
-const formatUtcOffset = utcOffsetMinutes => {
-  const sign = utcOffsetMinutes < 0 ? '-' : '+';
-  const duration = new Date(Math.abs(utcOffsetMinutes) * MINUTE_MS);
-  return `UTC${sign}${duration.toISOString().slice(11, 16)}`;
-};
 
 // Spreadsheets of every region read an ISO date as the same day.
 const buildTimeCells = ({at, utcOffsetMinutes}) => {
