@@ -9,6 +9,9 @@ import {selectTileCatIds} from '../settings/settingsSlice';
 import {selectIsHistoryLoaded} from '../storage/storageSlice';
 import {selectImportingCatIds} from '../sync/selectImportingCatIds';
 
+// Unbounded, these caches would keep a result for every value of `now`.
+const CACHE_OPTIONS = {maxSize: 100};
+
 const buildTimer = weakMapMemoize((catPartitions, now) => {
   const findLastTime = predicate =>
     findLatestEntry(catPartitions, predicate, now)?.at ?? null;
@@ -19,7 +22,7 @@ const buildTimer = weakMapMemoize((catPartitions, now) => {
     lastPeeAt: findLastTime(isPee),
     lastPoopAt: findLastTime(isPoop),
   };
-});
+}, CACHE_OPTIONS);
 
 /** One timer for each active cat. A read-only cat's timer is never red. */
 export const selectTimers = createSelector(
@@ -50,6 +53,7 @@ export const selectTimers = createSelector(
       const isPeeOverdue = canWarn && isOverdue(timer.lastPeeAt, now);
       return {...timer, cat, isLoading, isReadOnly, isRed, isPeeOverdue};
     }),
+  {memoizeOptions: CACHE_OPTIONS},
 );
 
 export const selectTileTimers = createSelector(
