@@ -1,5 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {ApiError} from '../http/errors.js';
+import {createCallerLoader} from './callerLoader.js';
 import {hashText} from './hashText.js';
 
 const ACCESS_TOKEN_LIFETIME = '1 hour';
@@ -33,6 +34,8 @@ const issueTokens = async (database, refreshToken) => {
 };
 
 export const createSessionService = ({database}) => {
+  const callerLoader = createCallerLoader(database);
+
   const createSession = email =>
     database.runTransaction(async transaction => {
       const refreshToken = generateToken();
@@ -52,34 +55,12 @@ export const createSessionService = ({database}) => {
       return {userId, ...(await issueTokens(transaction, refreshToken))};
     });
 
-  /**
-   * Returns the token's account with its household and that household's
-   * subscription, so that a sync with nothing new needs no second query.
-   */
   const authenticateCaller = async accessToken => {
-    const {rows} = await database.query(
-      `SELECT
-         sessions.id AS "sessionId",
-         sessions.user_id AS "userId",
-         households.id AS "householdId",
-         households.owner_id AS "ownerId",
-         households.base_revision AS "baseRevision",
-         households.revision,
-         subscriptions.is_active
-           AND least(subscriptions.expires_at, next_check_at) > now()
-           AS "isOwnerVerifiedPaid"
-       FROM access_tokens
-       JOIN sessions ON sessions.id = access_tokens.session_id
-       LEFT JOIN household_members USING (user_id)
-       LEFT JOIN households ON households.id = household_members.household_id
-       LEFT JOIN subscriptions ON subscriptions.user_id = households.owner_id
-       WHERE token_hash = $1 AND access_tokens.expires_at > now()`,
-      [hashText(accessToken)],
-    );
-    if (rows.length === 0) {
+    const caller = await callerLoader.load(hashText(accessToken));
+    if (caller === null) {
       throw new ApiError('UNAUTHORIZED', 'accessToken is unknown or expired');
     }
-    return rows[0];
+    return caller;
   };
 
   return {

@@ -129,3 +129,18 @@ test('the cleanup deletes expired access tokens and keeps their session', async 
   assert.deepEqual(await client.query('SELECT * FROM access_tokens'), []);
   assert.equal((await client.refreshSession(user)).statusCode, 200);
 });
+
+test('concurrent requests each act as their own account', async () => {
+  const owners = await Promise.all(
+    Array.from({length: 8}, () => client.signInSubscriber()),
+  );
+
+  const responses = await Promise.all(
+    owners.map(owner => owner.send('POST', '/households')),
+  );
+
+  assert.deepEqual(
+    responses.map(({body}) => body.ownerId),
+    owners.map(owner => owner.userId),
+  );
+});
