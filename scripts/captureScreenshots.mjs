@@ -30,6 +30,7 @@ try {
   await press(page, 'Red', 'radio');
   await captureScreen(page, 'entry');
   await press(page, 'Undo');
+  await page.getByText('Entry removed').click();
 
   await press(page, 'Calendar', 'tab');
   await captureScreen(page, 'calendar');
