@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 import {selectHousehold} from '../../src/store/account/accountSlice';
 import {leaveHousehold} from '../../src/store/account/householdThunks';
-import {addEntry} from '../../src/store/entries/entryThunks';
+import {addEntry, saveEntries} from '../../src/store/entries/entryThunks';
 import {buildCat, buildVisit, buildVisits} from '../support/buildRecords';
 import {
   createBackend,
@@ -211,4 +211,25 @@ test("a member cannot remove another member's photo", async () => {
 
   expect(screen.getByText('This photo is not on this phone')).toBeVisible();
   expect(screen.queryByRole('button', {name: 'Remove photo'})).toBeNull();
+});
+
+test("Home says that a private cat's entries are not shared", async () => {
+  const {owner} = await startHousehold({cats: [tabby], sharedCats: []});
+
+  await launchPhone(owner);
+
+  expect(
+    screen.getByRole('heading', {name: 'Log for Tabby (not shared)'}),
+  ).toBeVisible();
+});
+
+test('an entry that the server rejected is marked', async () => {
+  const {member} = await startHousehold({cats: [tabby]});
+  await member.dispatch(
+    saveEntries([buildVisit({catId: tabby.id, note: 'a'.repeat(281)})]),
+  );
+
+  await launchPhone(member);
+
+  expect(screen.getByText('Could not be shared')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {buildCat, buildVisit} from '../support/buildRecords';
 import {createPhone} from '../support/phone';
 import {
@@ -233,4 +234,14 @@ test('a tile warns of an overdue pee although a poop has reset the timer', async
   expect(
     screen.getByRole('radio', {name: /^Tabby, 0 hours.*pee overdue$/}),
   ).toBeVisible();
+});
+
+test('a new alert scrolls Home to the top', async () => {
+  await renderWithPee();
+  const {scrollTo} = ScrollView.prototype;
+  scrollTo.mockClear();
+
+  await press('Tried, nothing came out');
+
+  expect(scrollTo).toHaveBeenCalledWith({y: 0, animated: false});
 });

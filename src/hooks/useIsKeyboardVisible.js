@@ -8,7 +8,7 @@ const [SHOW_EVENT, HIDE_EVENT] =
     : ['keyboardDidShow', 'keyboardDidHide'];
 
 export const useIsKeyboardVisible = () => {
-  const [isVisible, setIsVisible] = useState(false);
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
